@@ -1,0 +1,21 @@
+import { createTransport } from 'nodemailer';
+
+/** Plain text only, so nothing that a user typed can become markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = createTransport(url);
+  return {
+    async send(mail) {
+      await transport.sendMail({ ...mail, from });
+    },
+  };
+}

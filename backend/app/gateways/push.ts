@@ -1,0 +1,8 @@
+import type { DeviceToken } from '@keenwell/domain/api/accounts';
+import type { PushPayload } from '@keenwell/domain/api/frames';
+
+export interface PushGateway {
+  /** The token belongs to one sign-in, and must go when that ends. */
+  register(token: DeviceToken & { userId: string; sessionId: string }): Promise<void>;
+  notify(userId: string, payload: PushPayload): Promise<void>;
+}

@@ -1,0 +1,27 @@
+import swagger from '@fastify/swagger';
+import { Problem } from '@keenwell/domain/api/common';
+import type { FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { forAnyone } from './router';
+
+export async function describeRoutes(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Keenwell', version: '1.0.0' },
+      components: {
+        securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+      },
+    },
+    transform: (input) =>
+      jsonSchemaTransform({
+        ...input,
+        schema: {
+          ...input.schema,
+          response: { ...(input.schema.response as object), default: Problem },
+          security: input.route.config?.access === 'anyone' ? [] : [{ accessToken: [] }],
+        },
+      }),
+  });
+  app.get('/openapi.json', { config: forAnyone, schema: { hide: true } }, () => app.swagger());
+}

@@ -1,0 +1,16 @@
+export const LIMITS = {
+  bodyBytes: 1024 * 1024,
+  frameBytes: 64 * 1024,
+  daysPerUpload: 400,
+  longText: 20_000,
+  shortText: 4_000,
+  title: 120,
+  name: 80,
+  recommendations: 20,
+  goalTarget: 100_000,
+  mediaBytes: 50 * 1024 * 1024,
+  mediaPerPost: 4,
+  searchKm: 50,
+  wrongAttempts: 10,
+  wrongAttemptMinutes: 15,
+} as const;

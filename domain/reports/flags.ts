@@ -1,0 +1,20 @@
+export const RISK_FLAGS = [
+  'low_activity',
+  'activity_decline',
+  'short_sleep',
+  'long_sleep',
+  'cognitive_change',
+  'low_mental_activity',
+  'social_isolation',
+  'low_mood',
+  'hearing',
+  'vision',
+  'smoking',
+  'alcohol',
+  'fall_risk',
+  'vascular_risk',
+  'poor_diet',
+  'medication_concern',
+  'daily_living_difficulty',
+] as const;
+export type RiskFlag = (typeof RISK_FLAGS)[number];
