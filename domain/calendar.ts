@@ -1,9 +1,9 @@
-/** A calendar date, `YYYY-MM-DD`. It has no zone, and sorts as text. */
+/** A calendar date, `YYYY-MM-DD`, with no time zone. String comparison gives chronological order. */
 export type IsoDate = string;
-/** A moment in UTC as `toISOString()` writes it, so it sorts as text too. */
+/** A UTC timestamp in `toISOString()` format. String comparison gives chronological order. */
 export type Instant = string;
 
-/** Both ends are included. */
+/** `from` and `to` are both inclusive. */
 export interface DateRange {
   from: IsoDate;
   to: IsoDate;
@@ -12,43 +12,69 @@ export interface DateRange {
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
-export function addDays(date: IsoDate, days: number): IsoDate {
-  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
-/** Negative when `to` comes first. */
-export function daysBetween(from: IsoDate, to: IsoDate): number {
+/** Returns a negative count when `to` is before `from`. */
+export function countDaysBetween(from: IsoDate, to: IsoDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
-export function datesIn({ from, to }: DateRange): IsoDate[] {
-  return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, day) => addDays(from, day));
+/** Returns 0 when `to` is before `from`. */
+export function countDaysInRange({ from, to }: DateRange): number {
+  return Math.max(0, countDaysBetween(from, to) + 1);
 }
 
-export function isWithin(date: IsoDate, { from, to }: DateRange): boolean {
+export function listDates(range: DateRange): IsoDate[] {
+  return Array.from({ length: countDaysInRange(range) }, (_, index) => addDays(range.from, index));
+}
+
+export function isDateInRange(date: IsoDate, { from, to }: DateRange): boolean {
   return from <= date && date <= to;
 }
 
-/** The `count` days that end the day before `date`. */
-export function daysBefore(date: IsoDate, count: number): DateRange {
-  return { from: addDays(date, -count), to: addDays(date, -1) };
+export function isDateInAnyRange(date: IsoDate, ranges: readonly DateRange[]): boolean {
+  return ranges.some((range) => isDateInRange(date, range));
 }
 
-/** The range of the same length that ends just before this one. */
-export function rangeBefore({ from, to }: DateRange): DateRange {
-  return daysBefore(from, daysBetween(from, to) + 1);
+/** Returns the range of `dayCount` days that ends the day before `date`. */
+export function getDaysBefore(date: IsoDate, dayCount: number): DateRange {
+  return { from: addDays(date, -dayCount), to: addDays(date, -1) };
 }
 
-/** Weeks run from Monday to Sunday. */
-export function weekOf(date: IsoDate): DateRange {
-  const sinceMonday = (new Date(date).getUTCDay() + 6) % 7;
-  return { from: addDays(date, -sinceMonday), to: addDays(date, 6 - sinceMonday) };
+/** Returns the range of equal length that ends the day before `range.from`. */
+export function getPreviousRange(range: DateRange): DateRange {
+  return getDaysBefore(range.from, countDaysInRange(range));
 }
 
-export function addMinutes(instant: Instant, minutes: number): Instant {
-  return new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
+/** Returns 0 for Monday to 6 for Sunday. */
+export function getWeekdayIndex(date: IsoDate): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
 }
 
-/** For two dates, or two instants. */
-export const earlier = (a: string, b: string): string => (a < b ? a : b);
-export const later = (a: string, b: string): string => (a > b ? a : b);
+/** Returns the Monday-to-Sunday week that contains `date`. */
+export function getWeekRange(date: IsoDate): DateRange {
+  const monday = addDays(date, -getWeekdayIndex(date));
+  return { from: monday, to: addDays(monday, 6) };
+}
+
+export function addMinutes(instant: Instant, minuteCount: number): Instant {
+  return new Date(Date.parse(instant) + minuteCount * MINUTE_MS).toISOString();
+}
+
+// The functions below take two dates or two instants.
+
+export function getEarlier(first: string, second: string): string {
+  return first < second ? first : second;
+}
+
+export function getLater(first: string, second: string): string {
+  return first > second ? first : second;
+}
+
+/** Comparator for ascending order. */
+export function compareChronologically(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

@@ -1,8 +1,8 @@
-/** A number from 0 up to, but not including, 1. */
+/** Returns a number in [0, 1). */
 export type Random = () => number;
 
-/** The same seed gives the same numbers on every platform. Not for secrets. */
-export function seededRandom(seed: number): Random {
+/** The same `seed` gives the same sequence on every platform. Not cryptographically secure. */
+export function createSeededRandom(seed: number): Random {
   let state = seed >>> 0;
   return () => {
     state = (state + 0x9e3779b9) >>> 0;
@@ -12,9 +12,14 @@ export function seededRandom(seed: number): Random {
   };
 }
 
-export function shuffled<T>(items: readonly T[], random: Random): T[] {
+/** `min` and `max` are both inclusive. */
+export function pickInteger(random: Random, min: number, max: number): number {
+  return min + Math.floor(random() * (max - min + 1));
+}
+
+export function shuffleItems<Item>(items: readonly Item[], random: Random): Item[] {
   return items
-    .map((item) => ({ item, place: random() }))
-    .sort((a, b) => a.place - b.place)
+    .map((item) => ({ item, sortKey: random() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ item }) => item);
 }

@@ -1,44 +1,66 @@
 import type { Instant } from '@keenwell/domain/calendar';
-import type { Role } from '@keenwell/domain/vocabulary';
-import type { Database, Db } from './database/database';
+import type { Role } from '@keenwell/domain/enums';
+import type { Database, QueryBuilder } from './database/database';
 import type { Gateways } from './gateways/gateways';
 import type { Settings } from './settings';
 
-/** Everything that an entry point hands to the server. */
+/** The dependencies that an entry point injects into the server. */
 export interface Context {
   settings: Settings;
   database: Database;
   gateways: Gateways;
-  /** The only clock. SQL never calls `now()`. */
-  clock: () => Instant;
+  /** The only source of the current time. SQL never calls `now()`. */
+  getNow: () => Instant;
 }
 
-export interface Actor {
+export interface AuthenticatedUser {
   id: string;
   role: Role;
   sessionId: string;
 }
 
-/** One transaction, of a job or of a request. */
-export interface Work {
-  db: Db;
+export interface Transaction {
+  db: QueryBuilder;
   now: Instant;
   context: Context;
-  user?: Actor;
+  /** Undefined in a system transaction. */
+  user?: AuthenticatedUser;
 }
 
-/** One transaction as a signed-in user, under row security. */
-export interface Call extends Work {
-  user: Actor;
+/** A transaction under row-level security. */
+export interface UserTransaction extends Transaction {
+  user: AuthenticatedUser;
 }
 
-export function asUser<T>(context: Context, user: Actor, service: (call: Call) => Promise<T>): Promise<T> {
-  return context.database.asUser(user, (db) => service({ db, user, context, now: context.clock() }));
+type UserService<Result> = (tx: UserTransaction) => Promise<Result>;
+
+export function runAsUser<Result>(
+  context: Context,
+  user: AuthenticatedUser,
+  service: UserService<Result>,
+): Promise<Result> {
+  return context.database.runWriteTransaction(user, (db) =>
+    service({ db, user, context, now: context.getNow() }),
+  );
 }
 
-/** Row security does not bind here. For sign-in, jobs and the operator's commands alone. */
-export function asSystem<T>(context: Context, service: (work: Work) => Promise<T>): Promise<T> {
+/** Like `runAsUser`, with two fewer round trips. `service` must have no side effects. */
+export function readAsUser<Result>(
+  context: Context,
+  user: AuthenticatedUser,
+  service: UserService<Result>,
+): Promise<Result> {
+  return context.database.runReadTransaction(user, (db) =>
+    service({ db, user, context, now: context.getNow() }),
+  );
+}
+
+/** Bypasses row-level security. Only for authentication, jobs and operator commands. */
+export function runAsSystem<Result>(
+  context: Context,
+  service: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
   return context.database.system
     .transaction()
-    .execute((db) => service({ db, context, now: context.clock() }));
+    .execute((db) => service({ db, context, now: context.getNow() }));
 }

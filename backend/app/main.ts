@@ -1,12 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { buildServer } from './server';
 import { readSettings } from './settings';
-import { realContext, startProgram } from './startup';
+import { createContext, runEntryPoint } from './startup';
 
-await startProgram(async () => {
+await runEntryPoint(async () => {
   const settings = readSettings(process.env);
-  const server = await buildServer(realContext(settings), {
-    logLevel: 'warn',
+  const server = await buildServer(createContext(settings), {
+    logLevel: settings.LOG_LEVEL,
     webRoot: fileURLToPath(new URL('../../mobile/dist/web', import.meta.url)),
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());

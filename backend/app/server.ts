@@ -3,82 +3,83 @@ import { LIMITS } from '@keenwell/domain/limits';
 import Fastify, { type FastifyInstance, type FastifyRequest, type LogLevel } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
-import { migrate } from './database/migrate';
-import { loadFolder } from './folders';
-import { guardRoutes } from './http/access';
-import { toRefusal } from './http/errors';
-import { describeRoutes } from './http/openapi';
-import { protect } from './http/protection';
+import { migrateDatabase } from './database/migrate';
+import { registerAuthentication } from './http/authentication';
+import { toHttpError } from './http/error-mapping';
+import { registerOpenApi } from './http/openapi';
 import type { Router } from './http/router';
+import { registerSecurity } from './http/security';
 import { serveWebApp } from './http/web-app';
 import { startWorker } from './jobs/worker';
-import { Hub } from './realtime/hub';
-import { listen } from './realtime/listener';
+import { importDefaultExports } from './modules';
+import { startListener } from './realtime/listener';
+import { SocketRegistry } from './realtime/socket-registry';
 
 declare module 'fastify' {
   interface FastifyInstance {
     context: Context;
-    hub: Hub;
+    sockets: SocketRegistry;
   }
 }
 
-export interface ServerOptions {
+interface ServerOptions {
   logLevel: LogLevel;
-  /** The folder of the exported web app. */
+  /** Directory of the exported web app. */
   webRoot?: string;
-  /** Other origins whose pages may call the API. */
+  /** Origins that CORS allows. None by default. */
   allowedOrigins?: string[];
 }
 
-/** Migrates the database and starts the jobs. Closing the server stops them and closes the database. */
+/** Migrates the database and starts the job worker. Closing the server stops the worker and closes the pools. */
 export async function buildServer(context: Context, options: ServerOptions): Promise<FastifyInstance> {
-  await migrate(context.database.systemPool);
+  await migrateDatabase(context.database.systemPool);
 
   const app = Fastify({
     bodyLimit: LIMITS.bodyBytes,
     trustProxy: context.settings.TRUST_PROXY,
     logger: {
       level: options.logLevel,
-      // The route's pattern in place of the URL, which can hold a token or a position.
+      // Logs the route pattern instead of the URL, which can contain a token or coordinates.
       serializers: {
         req: (request: FastifyRequest) => ({ method: request.method, url: request.routeOptions.url }),
       },
     },
   });
   app.decorate('context', context);
-  app.decorate('hub', new Hub(context, app.log));
+  app.decorate('sockets', new SocketRegistry(context, app.log));
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler((error, request, reply) => {
-    const { status, problem } = toRefusal(error, request.log);
-    return reply.status(status).send(problem);
+    const { status, body } = toHttpError(error, request.log);
+    return reply.status(status).type('application/json').send(body);
   });
   app.setNotFoundHandler((_request, reply) =>
     reply.status(404).send({ code: 'not_found', message: 'There is nothing at this address.' }),
   );
-  acceptEmptyJson(app);
+  acceptEmptyJsonBody(app);
 
-  await protect(app, options.allowedOrigins ?? []);
+  await registerSecurity(app, options.allowedOrigins ?? []);
   await app.register(websocket, { options: { maxPayload: LIMITS.frameBytes } });
-  guardRoutes(app);
-  await describeRoutes(app);
-  for (const router of await loadFolder<Router>(new URL('./routers/', import.meta.url)))
-    router(app.withTypeProvider());
+  registerAuthentication(app);
+  await registerOpenApi(app);
+  for (const registerRoutes of await importDefaultExports<Router>(new URL('./routers/', import.meta.url))) {
+    registerRoutes(app.withTypeProvider());
+  }
   if (options.webRoot) await serveWebApp(app, options.webRoot);
 
-  const stopListening = await listen(context.settings.DATABASE_URL, app.hub);
+  const stopListener = await startListener(context.settings.DATABASE_URL, app.sockets);
   const worker = await startWorker(context, app.log);
   app.addHook('onClose', async () => {
-    await Promise.all([stopListening(), worker.stop()]);
+    await Promise.all([stopListener(), worker.stop()]);
     await context.database.close();
   });
   return app;
 }
 
-/** Many clients name JSON as the content type of every call, even of one with no body. */
-function acceptEmptyJson(app: FastifyInstance): void {
-  const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, next) => {
-    void parse(request, body || '{}', next);
+/** Many HTTP clients send `Content-Type: application/json` on requests that have no body. */
+function acceptEmptyJsonBody(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    void parseJson(request, body || '{}', done);
   });
 }

@@ -1,12 +1,12 @@
--- Requests run as pg_database_owner, a built-in role that owns no table here, so row security binds it.
+-- Requests run as pg_database_owner, a built-in role that owns no table here, so row-level security applies to it.
 create schema app;
 grant usage on schema app to pg_database_owner;
 alter default privileges in schema app grant select, insert, update, delete on tables to pg_database_owner;
 
-create function app.me() returns uuid language sql stable
+create function app.get_user_id() returns uuid language sql stable
   return nullif(current_setting('app.user_id', true), '')::uuid;
 
--- What other people may learn of someone. Policies in later files say who those people are.
+-- The user fields that other users may read. Policies in later files define who those users are.
 create table app.users (
   id uuid primary key,
   role text not null check (role in ('senior', 'formal', 'informal')),
@@ -19,8 +19,8 @@ create table app.users (
 alter table app.users enable row level security;
 revoke update on app.users from pg_database_owner;
 grant update (display_name, org, time_zone) on app.users to pg_database_owner;
-create policy read_self on app.users for select using (id = (select app.me()));
-create policy edit_self on app.users for update using (id = (select app.me()));
+create policy owner_select on app.users for select using (id = (select app.get_user_id()));
+create policy owner_update on app.users for update using (id = (select app.get_user_id()));
 
 create table app.profiles (
   user_id uuid primary key references app.users on delete cascade,
@@ -29,7 +29,7 @@ create table app.profiles (
   phone text
 );
 alter table app.profiles enable row level security;
-create policy own on app.profiles using (user_id = (select app.me()));
+create policy owner_all on app.profiles using (user_id = (select app.get_user_id()));
 
 create table app.notification_settings (
   user_id uuid primary key references app.users on delete cascade,
@@ -38,7 +38,7 @@ create table app.notification_settings (
   alert_mail boolean not null default true
 );
 alter table app.notification_settings enable row level security;
-create policy own on app.notification_settings using (user_id = (select app.me()));
+create policy owner_all on app.notification_settings using (user_id = (select app.get_user_id()));
 
 create table app.credentials (
   user_id uuid primary key references app.users on delete cascade,
@@ -47,24 +47,25 @@ create table app.credentials (
   password_hash text not null
 );
 alter table app.credentials enable row level security;
-create policy read_own on app.credentials for select using (user_id = (select app.me()));
+create policy owner_select on app.credentials for select using (user_id = (select app.get_user_id()));
 
--- Replaced codes are kept, so that nobody else is given one and its users can be told what happened.
+-- Replaced codes are kept, so that they are never reissued and entering one gives a specific error.
 create table app.invite_codes (
   code text primary key,
   user_id uuid not null references app.users on delete cascade,
   replaced boolean not null default false
 );
 create index on app.invite_codes (user_id);
-create unique index one_current_code on app.invite_codes (user_id) where not replaced;
+create unique index on app.invite_codes (user_id) where not replaced;
 alter table app.invite_codes enable row level security;
-create policy own on app.invite_codes using (user_id = (select app.me()));
+create policy owner_all on app.invite_codes using (user_id = (select app.get_user_id()));
 
--- The tables below have no policy: only sign-in and jobs, on the system pool, reach them.
+-- The tables below have no policy: only the system pool can access them.
 
 create table app.sessions (
   id uuid primary key,
   user_id uuid not null references app.users on delete cascade,
+  method text not null check (method in ('password', 'code')),
   created_at timestamptz not null,
   expires_at timestamptz not null
 );
@@ -75,27 +76,27 @@ create table app.refresh_tokens (
   hash text primary key,
   session_id uuid not null references app.sessions on delete cascade,
   generation integer not null,
-  retires_at timestamptz
+  valid_until timestamptz
 );
 create index on app.refresh_tokens (session_id);
 alter table app.refresh_tokens enable row level security;
 
-create table app.mailed_codes (
+create table app.verification_codes (
   user_id uuid not null references app.users on delete cascade,
   purpose text not null check (purpose in ('confirm', 'sign_in')),
   hash text not null,
-  tries integer not null default 0,
+  attempt_count integer not null default 0,
   expires_at timestamptz not null,
   primary key (user_id, purpose)
 );
-alter table app.mailed_codes enable row level security;
+alter table app.verification_codes enable row level security;
 
 create table app.attempts (
   user_id uuid not null references app.users on delete cascade,
   kind text not null,
-  at timestamptz not null
+  attempted_at timestamptz not null
 );
-create index on app.attempts (user_id, kind, at);
+create index on app.attempts (user_id, kind, attempted_at);
 alter table app.attempts enable row level security;
 
 create table app.device_tokens (
@@ -108,19 +109,19 @@ create index on app.device_tokens (user_id);
 create index on app.device_tokens (session_id);
 alter table app.device_tokens enable row level security;
 
--- Opens every request's transaction. Checking the session here ends a token the moment its sign-in ends.
-create function app.act_as(person uuid, session uuid) returns void
+-- Called at the start of every request transaction. Checking the session here revokes an access token immediately.
+create function app.authenticate_user(p_user_id uuid, p_session_id uuid) returns void
 language plpgsql security definer set search_path = '' as $$
 begin
-  if not exists (select from app.sessions where id = session and user_id = person) then
-    raise exception 'the sign-in has ended' using errcode = 'KW401';
+  if not exists (select from app.sessions where id = p_session_id and user_id = p_user_id) then
+    raise exception 'p_session_id is not a session of p_user_id' using errcode = 'KW401';
   end if;
-  perform set_config('app.user_id', person::text, true);
+  perform set_config('app.user_id', p_user_id::text, true);
 end $$;
 
--- Lets a request queue a job in its own transaction, without any right to read the queue.
-create function app.enqueue(task text, payload json, key text) returns void
+-- Lets a request enqueue a job in its own transaction, without privileges on the queue tables.
+create function app.enqueue_job(p_task text, p_payload json, p_key text) returns void
 language plpgsql security definer set search_path = '' as $$
 begin
-  perform graphile_worker.add_job(task, payload, job_key => key);
+  perform graphile_worker.add_job(p_task, p_payload, job_key => p_key);
 end $$;

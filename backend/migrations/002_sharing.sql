@@ -1,92 +1,146 @@
--- Assignments (formal caregivers) and grants (informal ones). An ended link stays, so that its id stays ended.
+-- Assignments (formal caregivers) and grants (informal ones). Ended rows are kept, so that a replay cannot reopen an id.
 create table app.links (
   id uuid primary key,
   kind text not null check (kind in ('assignment', 'grant')),
   senior_id uuid not null references app.users on delete cascade,
   caregiver_id uuid not null references app.users on delete cascade,
   scopes text[] not null check (scopes <@ array['activity', 'tests', 'games', 'goals']),
+  -- Denormalized from the caregiver's reports, so that the caseload query does not read them.
+  report_due_on date check ((report_due_on is not null) = (kind = 'assignment')),
   created_at timestamptz not null,
   ended_at timestamptz
 );
-create unique index one_live_link on app.links (caregiver_id, senior_id) include (kind, scopes) where ended_at is null;
+create unique index on app.links (caregiver_id, senior_id) include (kind, scopes, report_due_on) where ended_at is null;
 create index on app.links (senior_id);
 create index on app.links (caregiver_id);
 alter table app.links enable row level security;
 revoke update on app.links from pg_database_owner;
-grant update (scopes, ended_at) on app.links to pg_database_owner;
-create policy read_own on app.links for select using ((select app.me()) in (senior_id, caregiver_id));
-create policy senior_opens on app.links for insert with check (senior_id = (select app.me()));
-create policy either_ends on app.links for update
-  using ((select app.me()) in (senior_id, caregiver_id) and ended_at is null)
-  with check (senior_id = (select app.me()) or ended_at is not null);
+grant update (scopes, report_due_on, ended_at) on app.links to pg_database_owner;
+create policy member_select on app.links for select using ((select app.get_user_id()) in (senior_id, caregiver_id));
+create policy senior_insert on app.links for insert with check (senior_id = (select app.get_user_id()));
+-- An informal caregiver may only end a grant, never widen it. An assignment already includes every scope.
+create policy member_update on app.links for update
+  using ((select app.get_user_id()) in (senior_id, caregiver_id) and ended_at is null)
+  with check (senior_id = (select app.get_user_id()) or kind = 'assignment' or ended_at is not null);
 
--- The seniors whose records of one scope the current user may read, themselves included.
--- No grant holds the scope 'care', so that one means the senior and their formal caregivers.
-create function app.visible_seniors(scope text) returns setof uuid
+-- Returns the current user's id and the ids of the seniors who share p_scope with them.
+-- No grant contains the scope 'care', so that scope selects the senior and their formal caregivers.
+create function app.list_visible_seniors(p_scope text) returns setof uuid
 language plpgsql stable security definer rows 100 set search_path = '' as $$
 declare
-  viewer uuid := app.me();
+  viewer_id uuid := app.get_user_id();
 begin
-  return next viewer;
+  return next viewer_id;
   return query select senior_id from app.links
-    where caregiver_id = viewer and ended_at is null and (kind = 'assignment' or scope = any (scopes));
+    where caregiver_id = viewer_id and ended_at is null and (kind = 'assignment' or p_scope = any (scopes));
 end $$;
 
--- The current user's caseload: for what formal caregivers alone may read or write.
-create function app.assigned_seniors() returns setof uuid
+-- Returns the current user's caseload, for records that only formal caregivers may access.
+create function app.list_assigned_seniors() returns setof uuid
 language plpgsql stable security definer rows 100 set search_path = '' as $$
 declare
-  viewer uuid := app.me();
+  viewer_id uuid := app.get_user_id();
 begin
   return query select senior_id from app.links
-    where caregiver_id = viewer and ended_at is null and kind = 'assignment';
+    where caregiver_id = viewer_id and ended_at is null and kind = 'assignment';
 end $$;
 
--- Whom to tell of a change. A caregiver cannot read the senior's other links, but must reach those people.
-create function app.caregivers_of(senior uuid, link_kind text, scope text) returns setof uuid
+-- Returns notification recipients. A caregiver's transaction cannot read the senior's other links itself.
+create function app.list_caregivers(p_senior_id uuid, p_kind text, p_scope text) returns setof uuid
 language plpgsql stable security definer rows 3 set search_path = '' as $$
 begin
   return query select caregiver_id from app.links
-    where senior_id = senior and ended_at is null and kind = link_kind and (scope is null or scope = any (scopes));
+    where senior_id = p_senior_id and ended_at is null and kind = p_kind and (p_scope is null or p_scope = any (scopes));
 end $$;
 
--- The people whose name the current user knows: their seniors, and all who have been a caregiver of theirs,
--- since reports outlast a link.
-create function app.linked_people() returns setof uuid
+-- Returns the current user's seniors, and their past and present caregivers, because reports outlive a link.
+create function app.list_linked_users() returns setof uuid
 language plpgsql stable security definer rows 100 set search_path = '' as $$
 declare
-  viewer uuid := app.me();
+  viewer_id uuid := app.get_user_id();
 begin
-  return query select senior_id from app.links where caregiver_id = viewer and ended_at is null;
-  return query select caregiver_id from app.links where senior_id = viewer;
+  return query select senior_id from app.links where caregiver_id = viewer_id and ended_at is null;
+  return query select caregiver_id from app.links where senior_id = viewer_id;
 end $$;
 
--- Someone who is, or was, assigned to one of the current user's seniors, and so may have left notes.
-create function app.is_colleague(person uuid) returns boolean
+-- True when p_user_id is or was assigned to one of the current user's seniors, and so may have written notes.
+create function app.is_colleague(p_user_id uuid) returns boolean
 language plpgsql stable security definer cost 1000 set search_path = '' as $$
 begin
   return exists (
-    select from app.links theirs join app.links mine using (senior_id)
-    where theirs.caregiver_id = person and theirs.kind = 'assignment'
-      and mine.caregiver_id = app.me() and mine.kind = 'assignment' and mine.ended_at is null);
+    select from app.links colleague_link join app.links own_link using (senior_id)
+    where colleague_link.caregiver_id = p_user_id and colleague_link.kind = 'assignment'
+      and own_link.caregiver_id = app.get_user_id() and own_link.kind = 'assignment' and own_link.ended_at is null);
 end $$;
 
-create policy read_linked on app.users for select
-  using (id in (select app.linked_people()) or (role = 'formal' and app.is_colleague(id)));
-create policy formal_reads on app.profiles for select using (user_id in (select app.assigned_seniors()));
+create policy linked_select on app.users for select
+  using (id in (select app.list_linked_users()) or (role = 'formal' and app.is_colleague(id)));
+create policy formal_select on app.profiles for select using (user_id in (select app.list_assigned_seniors()));
 
-create function app.code_owner(invite_code text)
+create function app.find_code_owner(p_code text)
 returns table (id uuid, display_name text, role text, org text, replaced boolean)
 language sql stable security definer set search_path = '' as $$
-  select u.id, u.display_name, u.role, u.org, c.replaced
-  from app.invite_codes c join app.users u on u.id = c.user_id
-  where c.code = invite_code
+  select users.id, users.display_name, users.role, users.org, invite_codes.replaced
+  from app.invite_codes join app.users on users.id = invite_codes.user_id
+  where invite_codes.code = p_code
 $$;
 
-create function app.visible_senior(senior uuid, scope text)
-returns table (id uuid, display_name text, time_zone text, created_at timestamptz)
+create function app.find_visible_senior(p_senior_id uuid, p_scope text)
+returns table (id uuid, display_name text, time_zone text, created_at timestamptz, scopes text[])
 language plpgsql stable security definer rows 1 set search_path = '' as $$
+declare
+  viewer_id uuid := app.get_user_id();
 begin
-  return query select u.id, u.display_name, u.time_zone, u.created_at from app.users u
-    where u.id = senior and u.role = 'senior' and senior in (select app.visible_seniors(scope));
+  return query
+    select users.id, users.display_name, users.time_zone, users.created_at,
+      coalesce(links.scopes, array['activity', 'tests', 'games', 'goals'])
+    from app.users
+    left join app.links on links.senior_id = users.id and links.caregiver_id = viewer_id and links.ended_at is null
+    where users.id = p_senior_id and users.role = 'senior'
+      and (users.id = viewer_id or links.kind = 'assignment' or p_scope = any (links.scopes));
 end $$;
+
+-- A caregiver's request for access. It exposes nothing about the senior.
+create table app.invitations (
+  id uuid primary key,
+  senior_id uuid not null references app.users on delete cascade,
+  caregiver_id uuid not null references app.users on delete cascade,
+  expires_at timestamptz not null,
+  unique (senior_id, caregiver_id)
+);
+create index on app.invitations (caregiver_id);
+alter table app.invitations enable row level security;
+create policy caregiver_all on app.invitations using (caregiver_id = (select app.get_user_id()));
+create policy senior_select on app.invitations for select using (senior_id = (select app.get_user_id()));
+create policy senior_delete on app.invitations for delete using (senior_id = (select app.get_user_id()));
+
+create function app.list_received_invitations()
+returns table (id uuid, expires_at timestamptz, display_name text, role text, org text, invite_code text)
+language sql stable security definer set search_path = '' as $$
+  select invitations.id, invitations.expires_at, users.display_name, users.role, users.org, invite_codes.code
+  from app.invitations
+  join app.users on users.id = invitations.caregiver_id
+  join app.invite_codes on invite_codes.user_id = users.id and not invite_codes.replaced
+  where invitations.senior_id = app.get_user_id()
+$$;
+
+-- Revoked grants whose card the informal caregiver has removed.
+create table app.dismissed_grants (
+  link_id uuid primary key references app.links on delete cascade
+);
+alter table app.dismissed_grants enable row level security;
+create policy caregiver_all on app.dismissed_grants using (
+  link_id in (select id from app.links where caregiver_id = (select app.get_user_id()) and ended_at is not null));
+
+-- Returns the latest grant of each senior to the current user. A revoked grant exposes the senior's name only.
+create function app.list_shared_seniors()
+returns table (id uuid, senior_id uuid, display_name text, scopes text[])
+language sql stable security definer set search_path = '' as $$
+  select latest.id, latest.senior_id, users.display_name, case when latest.ended_at is null then latest.scopes else '{}' end
+  from (
+    select distinct on (senior_id) * from app.links
+    where caregiver_id = app.get_user_id() and kind = 'grant'
+    order by senior_id, ended_at desc nulls first) latest
+  join app.users on users.id = latest.senior_id
+  where not exists (select from app.dismissed_grants where link_id = latest.id)
+$$;

@@ -3,36 +3,48 @@ import pg from 'pg';
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/keenwell_dev';
 
-/** The address of another database on the same server. */
-export function databaseUrl(name: string): string {
+/** Returns the URL of the database `name` on the server of `DEV_DATABASE_URL`. */
+export function getDatabaseUrl(name: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = name;
   return url.href;
 }
 
-export const databaseName = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
+export function getDatabaseName(url: string): string {
+  return decodeURIComponent(new URL(url).pathname.slice(1));
+}
 
-/** Runs one statement outside any of Keenwell's databases. */
-export async function administer(statement: string, values?: unknown[]): Promise<pg.QueryResult> {
-  const client = new pg.Client({
-    connectionString: databaseUrl('postgres'),
-    connectionTimeoutMillis: 10_000,
-  });
+/** Runs `statement` on a new connection to `url`. */
+export async function runStatement<Row extends pg.QueryResultRow>(
+  url: string,
+  statement: string,
+  values?: unknown[],
+): Promise<Row[]> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {
-    return await client.query(statement, values);
+    return (await client.query<Row>(statement, values)).rows;
   } finally {
     await client.end();
   }
 }
 
+/** Runs `statement` in the `postgres` maintenance database. */
+export function runAdminStatement(statement: string, values?: unknown[]) {
+  return runStatement(getDatabaseUrl('postgres'), statement, values);
+}
+
 export async function ensureDatabase(url: string): Promise<void> {
-  const name = databaseName(url);
-  const { rowCount } = await administer('select from pg_database where datname = $1', [name]);
-  if (rowCount === 0)
-    await administer(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+  const name = getDatabaseName(url);
+  const existing = await runAdminStatement('select from pg_database where datname = $1', [name]);
+  if (existing.length === 0)
+    await runAdminStatement(
+      `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+    );
 }
 
 export async function dropDatabase(url: string): Promise<void> {
-  await administer(`drop database if exists ${pg.escapeIdentifier(databaseName(url))} with (force)`);
+  await runAdminStatement(
+    `drop database if exists ${pg.escapeIdentifier(getDatabaseName(url))} with (force)`,
+  );
 }

@@ -1,17 +1,17 @@
 import type { Database } from '@keenwell/backend/app/database/database';
 import type { PushGateway } from '@keenwell/backend/app/gateways/push';
-import { notify, toUsers } from '@keenwell/backend/app/realtime/notify';
+import { notifyUsers } from '@keenwell/backend/app/realtime/notifications';
 
-/** Stores device tokens, and raises each push as an in-app notice over the socket. */
-export function localPushGateway({ system: db }: Database): PushGateway {
+/** Stores device tokens, and delivers each push as an in-app notice over the socket. */
+export function createLocalPushGateway({ system: db }: Database): PushGateway {
   return {
     async register(device) {
       await db
         .insertInto('deviceTokens')
         .values(device)
-        .onConflict((known) => known.column('token').doUpdateSet(device))
+        .onConflict((conflict) => conflict.column('token').doUpdateSet(device))
         .execute();
     },
-    notify: (userId, payload) => notify({ db }, toUsers(userId), { type: 'notice', data: payload }),
+    notify: (userId, payload) => notifyUsers({ db }, [userId], { type: 'notice', data: payload }),
   };
 }

@@ -14,14 +14,14 @@ export interface MailCatcher {
   start(): Promise<void>;
 }
 
-/** A real SMTP server on loopback that keeps what it is sent. */
+/** Starts an SMTP server on the loopback interface that stores every message in memory. */
 export async function startMailCatcher(onMail?: (mail: Mail) => void): Promise<MailCatcher> {
   const messages: Mail[] = [];
   let port = 0;
   let smtp: SMTPServer;
 
-  async function keep(raw: Promise<Buffer>, to: string) {
-    const { subject = '', text = '' } = await PostalMime.parse(await raw);
+  async function storeMessage(rawMessage: Promise<Buffer>, to: string) {
+    const { subject = '', text = '' } = await PostalMime.parse(await rawMessage);
     messages.push({ to, subject, text });
     onMail?.({ to, subject, text });
   }
@@ -32,7 +32,10 @@ export async function startMailCatcher(onMail?: (mail: Mail) => void): Promise<M
       disableReverseLookup: true,
       closeTimeout: 100,
       onData(stream, { envelope }, done) {
-        keep(buffer(stream), envelope.rcptTo.map(({ address }) => address).join()).then(() => done(), done);
+        storeMessage(buffer(stream), envelope.rcptTo.map(({ address }) => address).join()).then(
+          () => done(),
+          done,
+        );
       },
     });
     // A sender that is killed mid-message resets its connection.
@@ -47,6 +50,6 @@ export async function startMailCatcher(onMail?: (mail: Mail) => void): Promise<M
     url: `smtp://127.0.0.1:${port}`,
     messages,
     start,
-    stop: () => new Promise((stopped) => smtp.close(stopped)),
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

@@ -1,11 +1,12 @@
-import { type DateRange, datesIn, daysBetween, type IsoDate, isWithin } from '../calendar';
-import type { Metric } from '../vocabulary';
+import { countDaysInRange, type DateRange, isDateInRange, type IsoDate, listDates } from '../calendar';
+import type { Metric } from '../enums';
+import { calculateMean } from '../numbers';
 
-/** One day's readings. `null` is absent, which is never the same as zero. */
-export type Readings = { date: IsoDate } & Record<Metric, number | null>;
+/** One day's readings. `null` means absent, which is distinct from zero. */
+export type DayReadings = { date: IsoDate } & Record<Metric, number | null>;
 
 export interface MetricSummary {
-  /** Unrounded, over the covered days alone. */
+  /** Unrounded mean of the days that have a value. */
   mean: number | null;
   daysCovered: number;
   daysInRange: number;
@@ -17,34 +18,69 @@ export interface DayValue {
 }
 
 /**
- * A phone reports no active minutes on a day without exercise. So for someone who has active minutes at all,
- * a day with steps and none counts as zero. Apply this before summing or drawing days.
+ * Health stores report no active minutes for a day without exercise. When `hasActiveMinutes` is true, this sets
+ * `activeMinutes` to 0 on days that have steps. Call it before aggregating or charting `days`.
  */
-export function withRestDays<Day extends Readings>(
-  days: readonly Day[],
-  hasActiveMinutes: boolean,
-): readonly Day[] {
-  if (!hasActiveMinutes) return days;
+export function fillRestDays(days: readonly DayReadings[], hasActiveMinutes: boolean): DayReadings[] {
   return days.map((day) =>
-    day.steps !== null && day.activeMinutes === null ? { ...day, activeMinutes: 0 } : day,
+    hasActiveMinutes && day.steps !== null && day.activeMinutes === null ? { ...day, activeMinutes: 0 } : day,
   );
 }
 
-export function meanOf(values: readonly number[]): number | null {
-  return values.length === 0 ? null : values.reduce((sum, value) => sum + value, 0) / values.length;
+/** Returns the values of `metric` in `range`, skipping absent ones. */
+export function listMetricValues(days: readonly DayReadings[], metric: Metric, range: DateRange): number[] {
+  return days
+    .filter((day) => isDateInRange(day.date, range))
+    .map((day) => day[metric])
+    .filter((value) => value !== null);
 }
 
-export function summarise(days: readonly Readings[], metric: Metric, range: DateRange): MetricSummary {
-  const values = days.flatMap((day) => (isWithin(day.date, range) ? (day[metric] ?? []) : []));
-  return {
-    mean: meanOf(values),
-    daysCovered: values.length,
-    daysInRange: daysBetween(range.from, range.to) + 1,
-  };
+export function summarizeMetric(
+  days: readonly DayReadings[],
+  metric: Metric,
+  range: DateRange,
+): MetricSummary {
+  const values = listMetricValues(days, metric, range);
+  return { mean: calculateMean(values), daysCovered: values.length, daysInRange: countDaysInRange(range) };
 }
 
-/** One entry for every date of the range, so that a chart can draw the gaps. */
-export function seriesOf(days: readonly Readings[], metric: Metric, range: DateRange): DayValue[] {
-  const values = new Map(days.map((day) => [day.date, day[metric]]));
-  return datesIn(range).map((date) => ({ date, value: values.get(date) ?? null }));
+/** Returns one entry per date in `range`, with `null` for gaps. */
+export function buildMetricSeries(
+  days: readonly DayReadings[],
+  metric: Metric,
+  range: DateRange,
+): DayValue[] {
+  const valuesByDate = new Map(days.map((day) => [day.date, day[metric]]));
+  return listDates(range).map((date) => ({ date, value: valuesByDate.get(date) ?? null }));
+}
+
+export interface MetricChange {
+  direction: 'up' | 'down' | 'steady';
+  /** Absolute difference of the means, in the metric's unit. */
+  difference: number;
+  /** `null` when the previous mean is 0. */
+  percent: number | null;
+}
+
+const MIN_DAYS_TO_COMPARE = 3;
+/** Differences below these values are treated as noise. */
+const MIN_DIFFERENCE: Record<Metric, number> = {
+  steps: 400,
+  activeMinutes: 5,
+  sleepMinutes: 20,
+  restingHr: 3,
+};
+
+/** Returns `null` when either period covers fewer than 3 days. */
+export function compareMetric(
+  metric: Metric,
+  current: MetricSummary,
+  previous: MetricSummary,
+): MetricChange | null {
+  if (current.mean === null || previous.mean === null) return null;
+  if (Math.min(current.daysCovered, previous.daysCovered) < MIN_DAYS_TO_COMPARE) return null;
+  const difference = Math.abs(current.mean - previous.mean);
+  const percent = previous.mean === 0 ? null : Math.round((100 * difference) / previous.mean);
+  if (difference < MIN_DIFFERENCE[metric]) return { direction: 'steady', difference, percent };
+  return { direction: current.mean > previous.mean ? 'up' : 'down', difference, percent };
 }

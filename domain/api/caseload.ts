@@ -1,98 +1,123 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits';
+import { countDaysInRange } from '../calendar';
 import {
   ALERT_KINDS,
   DATA_STATES,
   DIAGNOSIS_STAGES,
-  OUTCOMES,
+  HANDLING_OUTCOMES,
+  PAUSE_REASONS,
   SEVERITIES,
   TEST_TYPES,
   TRIAGE_GROUPS,
-} from '../vocabulary';
-import { id, isoDate, orBlank, requiredText, stored, text } from './common';
+} from '../enums';
+import { LIMITS } from '../limits';
+import {
+  allowBlank,
+  createRequiredTextSchema,
+  createTextSchema,
+  isoDate,
+  responseField,
+  uuid,
+} from './common';
 
-/** The numbers behind an alert. Each kind fills its own. */
+/** The values behind an alert. Each description names the alert kinds that set the field. */
 export const AlertFigures = z.object({
   weekMean: z.number().optional().describe('low_steps'),
-  daysRecorded: z.number().optional().describe('low_steps: days of the week with steps'),
+  daysRecorded: z.number().optional().describe('low_steps: days of the week that have steps'),
   usual: z.number().optional().describe('low_steps, no_steps'),
-  lastStepsOn: stored.date.optional().describe('no_steps'),
-  silentSince: stored.instant.optional().describe('no_sync: the last data, or the sign-up'),
+  lastStepsOn: responseField.date.optional().describe('no_steps'),
+  noDataSince: responseField.instant.optional().describe('no_sync: `lastDataAt`, or the sign-up time'),
   score: z.number().optional().describe('test_concern'),
   maxScore: z.number().optional().describe('test_concern'),
-  sessionId: stored.id.optional().describe('test_concern'),
+  sessionId: responseField.id.optional().describe('test_concern'),
+  finishedAt: responseField.instant.optional().describe('test_concern'),
 });
 export type AlertFigures = z.output<typeof AlertFigures>;
 
-export const Handling = z.object({
-  byName: z.string().nullable().describe('Null for a former member'),
-  at: stored.instant,
-  outcome: z.enum(OUTCOMES).nullable(),
-  note: z.string().nullable(),
-  followUpOn: stored.date,
-});
-export type Handling = z.output<typeof Handling>;
-
-export const Badge = z.object({
-  id: stored.id,
+export const AlertType = z.object({
   kind: z.enum(ALERT_KINDS),
   severity: z.enum(SEVERITIES),
   testType: z.enum(TEST_TYPES).nullable(),
-  startedOn: stored.date,
+});
+export type AlertType = z.output<typeof AlertType>;
+
+const Alert = AlertType.extend({
+  id: responseField.id,
+  startedOn: responseField.date,
   figures: AlertFigures,
+});
+export type Alert = z.output<typeof Alert>;
+
+const Handling = z.object({
+  handledByName: z.string().nullable().describe('Null when the account was deleted'),
+  handledAt: responseField.instant,
+  outcome: z.enum(HANDLING_OUTCOMES).nullable(),
+  note: z.string().nullable(),
+  followUpOn: responseField.date,
+});
+export type Handling = z.output<typeof Handling>;
+
+export const Badge = Alert.extend({
   handled: z.boolean().describe('False again once the alert has worsened'),
-  handling: Handling.nullable().describe('The latest handling, kept after the alert has worsened'),
+  handling: Handling.nullable().describe('The latest handling; still set after the alert has worsened'),
 });
 export type Badge = z.output<typeof Badge>;
 
 export const CaseloadRow = z.object({
-  id: stored.id,
+  id: responseField.id,
   displayName: z.string(),
   birthYear: z.number().nullable(),
-  today: stored.date.describe("Today in the senior's zone"),
-  lastDataAt: stored.instant.nullable(),
+  today: responseField.date.describe("Today in the senior's time zone"),
+  lastDataAt: responseField.instant.nullable(),
   dataState: z.enum(DATA_STATES),
-  pausedUntil: stored.date.nullable(),
+  pausedUntil: responseField.date.nullable(),
   weekSteps: z.array(z.number().nullable()).describe('The last 7 finished days, oldest first'),
   usualSteps: z.number().nullable(),
   badges: z.array(Badge).describe('Most urgent first'),
-  reportDueOn: stored.date,
-  triage: z.object({ group: z.enum(TRIAGE_GROUPS), since: stored.date }),
-  version: z
-    .number()
-    .describe('Rises with every change, so that a late frame or answer can be told from a newer one'),
+  reportDueOn: responseField.date,
+  triage: z.object({ group: z.enum(TRIAGE_GROUPS), since: responseField.date }),
+  version: z.number().describe('Increases with every change; clients discard a row with a lower version'),
 });
 export type CaseloadRow = z.output<typeof CaseloadRow>;
 
-const pauseReason = z.enum(['hospital', 'away'], 'Choose a reason.');
+const pauseReason = z.enum(PAUSE_REASONS, 'Choose a reason.');
 
-export const Pause = z.object({ id: stored.id, reason: pauseReason, from: stored.date, to: stored.date });
+export const Pause = z.object({
+  id: responseField.id,
+  reason: pauseReason,
+  from: responseField.date,
+  to: responseField.date,
+});
 export type Pause = z.output<typeof Pause>;
 
 export const PauseInput = z
-  .object({ seniorId: id, reason: pauseReason, from: isoDate, to: isoDate })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The pause cannot end before it starts.' });
+  .object({ seniorId: uuid, reason: pauseReason, from: isoDate, to: isoDate })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The pause cannot end before it starts.' })
+  .refine((range) => countDaysInRange(range) <= LIMITS.pauseDays, {
+    path: ['to'],
+    error: 'A pause can last a year at most.',
+  });
 export type PauseInput = z.output<typeof PauseInput>;
 
 export const SeniorOverview = CaseloadRow.extend({
-  assignmentId: stored.id,
+  assignmentId: responseField.id,
   diagnosisStage: z.enum(DIAGNOSIS_STAGES).nullable(),
   phone: z.string().nullable(),
   pauses: z.array(Pause),
-  reportDates: z.array(stored.date).describe('The days on which reports were sent'),
+  reportDates: z.array(responseField.date).describe('Dates on which reports were sent'),
 });
 export type SeniorOverview = z.output<typeof SeniorOverview>;
 
 export const HandlingInput = z.object({
-  outcome: z.enum(OUTCOMES).nullish(),
-  note: orBlank(text(LIMITS.shortText)).optional(),
-  followUpOn: isoDate.optional().describe('Defaults to 7 days on'),
+  outcome: z.enum(HANDLING_OUTCOMES).nullish(),
+  note: allowBlank(createTextSchema(LIMITS.shortTextLength)).optional(),
+  followUpOn: isoDate.optional().describe('Defaults to 7 days from today'),
 });
 export type HandlingInput = z.output<typeof HandlingInput>;
 
 export const NoteInput = z.object({
-  seniorId: id,
-  body: requiredText(LIMITS.shortText, 'Write the note first.'),
+  seniorId: uuid,
+  body: createRequiredTextSchema(LIMITS.shortTextLength, 'Write the note first.'),
 });
 export type NoteInput = z.output<typeof NoteInput>;
 

@@ -1,19 +1,19 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { id, requiredText, stored } from './common';
+import { createRequiredTextSchema, responseField, uuid } from './common';
 
 export const MessageInput = z.object({
-  id,
-  threadId: id,
-  body: requiredText(LIMITS.shortText, 'Write a message first.'),
+  id: uuid,
+  threadId: uuid,
+  body: createRequiredTextSchema(LIMITS.shortTextLength, 'Write a message first.'),
 });
 export type MessageInput = z.output<typeof MessageInput>;
 
 export const Message = z.object({
-  id: stored.id,
-  threadId: stored.id,
-  senderId: stored.id,
+  id: responseField.id,
+  threadId: responseField.id,
+  senderId: responseField.id,
   body: z.string(),
-  sentAt: stored.instant,
+  sentAt: responseField.instant,
 });
 export type Message = z.output<typeof Message>;

@@ -1,85 +1,92 @@
 import * as z from 'zod';
-import { parseWholeNumber } from '../typing';
+import { parseInteger } from '../normalization';
+import { formatInteger } from '../numbers';
 
-// Input schemas clean what they are given. Answer schemas change nothing, and use the `stored` forms.
+// Request schemas normalize their input. Response schemas do not, and use the types in `responseField`.
 
-export const id = z.guid('This is not a valid id.').toLowerCase();
+export const uuid = z.guid('This is not a valid id.').toLowerCase();
 
-const isSaneYear = (text: string) => text >= '1900' && text < '2200';
+const isSupportedYear = (text: string) => text >= '1900' && text < '2200';
 
 export const isoDate = z.iso
   .date({ error: 'Give a real date.', abort: true })
-  .refine(isSaneYear, 'Give a date between 1900 and 2199.');
+  .refine(isSupportedYear, { error: 'Give a date between 1900 and 2199.', abort: true });
 
 export const instant = z.iso
   .datetime({ offset: true, error: 'Give a real date and time.', abort: true })
-  .refine(isSaneYear, { error: 'Give a date between 1900 and 2199.', abort: true })
+  .refine(isSupportedYear, { error: 'Give a date between 1900 and 2199.', abort: true })
   .transform((text) => new Date(text).toISOString());
 
-export const stored = {
+export const responseField = {
   id: z.string().meta({ format: 'uuid' }),
   date: z.string().meta({ format: 'date' }),
   instant: z.string().meta({ format: 'date-time' }),
 };
 
-const withCommas = (count: number) => count.toLocaleString('en');
-
-/** PostgreSQL can store neither a NUL nor half of a surrogate pair. */
-const UNSTORABLE = /[\0\ud800-\udfff]/u;
+/** PostgreSQL rejects NUL characters and unpaired surrogates. */
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 
 /** Trimmed text, which may be empty. */
-export const text = (max: number) =>
-  z
+export function createTextSchema(maxLength: number) {
+  return z
     .string('Type some text here.')
     .trim()
-    .max(max, `Keep this to ${withCommas(max)} characters or fewer.`)
-    .refine((value) => !UNSTORABLE.test(value), 'This text holds a character that cannot be saved.');
+    .max(maxLength, `Keep this to ${formatInteger(maxLength)} characters or fewer.`)
+    .refine(
+      (value) => !UNSTORABLE_CHARACTER.test(value),
+      'This text holds a character that cannot be saved.',
+    );
+}
 
-export const requiredText = (max: number, whenEmpty: string) => text(max).min(1, whenEmpty);
+export function createRequiredTextSchema(maxLength: number, emptyMessage: string) {
+  return createTextSchema(maxLength).min(1, emptyMessage);
+}
 
-/** A whole number, given as a number or as people type it. */
-export function wholeNumber(
+/** An integer in [`min`, `max`], given as a number or as text such as `5,000`. */
+export function createIntegerSchema(
   min: number,
   max: number,
-  message = `Enter a whole number from ${withCommas(min)} to ${withCommas(max)}.`,
+  message = `Enter a whole number from ${formatInteger(min)} to ${formatInteger(max)}.`,
 ) {
   return z
     .union([z.number(), z.string()], message)
-    .transform((value) => (typeof value === 'string' ? (parseWholeNumber(value) ?? NaN) : value))
+    .transform((value) => (typeof value === 'string' ? (parseInteger(value) ?? NaN) : value))
     .pipe(z.int(message).min(min, message).max(max, message));
 }
 
-/** For a field that may be left empty: blank text and `null` both give `null`. */
-export const orBlank = <Schema extends z.ZodType>(schema: Schema) =>
-  z.preprocess(
+/** Makes `schema` nullable, and maps blank text to `null`. */
+export function allowBlank<Schema extends z.ZodType>(schema: Schema) {
+  return z.preprocess(
     (value: z.input<Schema> | null) => (typeof value === 'string' && value.trim() === '' ? null : value),
     schema.nullable(),
   );
+}
 
-export const listOf = <Item extends z.ZodType>(item: Item) =>
-  z.object({ items: z.array(item), nextCursor: z.string().optional() });
+export function createListSchema<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), nextCursor: z.string().optional() });
+}
 export interface List<Item> {
   items: Item[];
   nextCursor?: string;
 }
 
-export const IdParams = z.object({ id });
+export const IdParams = z.object({ id: uuid });
 
-/** A place in a list that is ordered by an instant and then by id. */
+/** Keyset cursor of a list that is ordered by timestamp, then id. */
 const cursor = z
   .string()
   .transform((value) => value.split('_'))
-  .pipe(z.tuple([instant, id], 'This is not a cursor that the server gave.'))
-  .transform(([at, lastId]) => ({ at, id: lastId }));
+  .pipe(z.tuple([instant, uuid], 'This is not a cursor that the server gave.'))
+  .transform(([timestamp, id]) => ({ timestamp, id }));
 export type Cursor = z.output<typeof cursor>;
 export const PageQuery = z.object({ cursor: cursor.optional() });
 
-export const Done = z.object({ ok: z.literal(true) });
-export type Done = z.output<typeof Done>;
+export const OkResponse = z.object({ ok: z.literal(true) });
+export type OkResponse = z.output<typeof OkResponse>;
 
-export const Problem = z.object({
+export const ErrorResponse = z.object({
   code: z.string(),
   message: z.string(),
-  field: z.string().optional().describe('The dotted path of the input at fault'),
+  field: z.string().optional().describe('Dotted path of the invalid request field'),
 });
-export type Problem = z.output<typeof Problem>;
+export type ErrorResponse = z.output<typeof ErrorResponse>;

@@ -1,12 +1,12 @@
-import type { Scope } from '../vocabulary';
+import type { Scope } from '../enums';
 import type { CaseloadRow } from './caseload';
 import type { Message, MessageInput } from './chat';
-import type { Problem } from './common';
+import type { ErrorResponse } from './common';
 
-/** The close code for a bad or expired token, and for a sign-in that has ended. */
-export const CLOSE_SIGNED_OUT = 4401;
+/** WebSocket close code for an invalid or expired token, and for an ended session. */
+export const CLOSE_UNAUTHORIZED = 4401;
 
-/** A kind of record about one senior. */
+/** A category of one senior's records. */
 export type Topic = Scope | 'reports' | 'links';
 
 export interface PushPayload {
@@ -20,13 +20,13 @@ export interface ServerFrames {
   'access:changed': { seniorId: string };
   'report:new': { id: string };
   'message:new': Message;
-  /** To a senior or their family: fetch this topic again. */
+  /** Tells a senior or an informal caregiver to refetch `topic`. */
   'data:changed': { seniorId: string; topic: Topic };
-  /** An in-app notice, raised by a push gateway that delivers over the socket. */
+  /** An in-app notice from a push gateway that delivers over the socket. */
   notice: PushPayload;
-  /** A frame was refused. `id` is that of its data, where it had one. */
-  error: Problem & { id?: string };
-  /** `live` is false while the server cannot hear the database. */
+  /** A client frame was rejected. `id` is that frame's `data.id`, if it had one. */
+  error: ErrorResponse & { id?: string };
+  /** `live` is false while the server's LISTEN connection is down. */
   pong: { live: boolean };
   resync: Record<string, never>;
 }
@@ -36,6 +36,6 @@ export interface ClientFrames {
   ping: Record<string, never>;
 }
 
-type FrameOf<Frames> = { [Type in keyof Frames]: { type: Type; data: Frames[Type] } }[keyof Frames];
-export type ServerFrame = FrameOf<ServerFrames>;
-export type ClientFrame = FrameOf<ClientFrames>;
+type FrameUnion<Frames> = { [Type in keyof Frames]: { type: Type; data: Frames[Type] } }[keyof Frames];
+export type ServerFrame = FrameUnion<ServerFrames>;
+export type ClientFrame = FrameUnion<ClientFrames>;

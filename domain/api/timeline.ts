@@ -1,78 +1,81 @@
 import * as z from 'zod';
-import {
-  ALERT_KINDS,
-  BANDS,
-  GAMES,
-  GOAL_PERIODS,
-  GOAL_TYPES,
-  OUTCOMES,
-  SEVERITIES,
-  TEST_TYPES,
-} from '../vocabulary';
-import { AlertFigures, Pause } from './caseload';
-import { listOf, stored } from './common';
+import { BANDS, GAMES, HANDLING_OUTCOMES, TEST_TYPES } from '../enums';
+import { AlertFigures, AlertType, Pause } from './caseload';
+import { createListSchema, instant, PageQuery, responseField } from './common';
+import { GoalDefinition } from './goals';
 
-const happening = <Kind extends string, Shape extends z.ZodRawShape>(kind: Kind, shape: Shape) =>
-  z.object({ kind: z.literal(kind), ...shape });
+function definePayload<Kind extends string, Shape extends z.ZodRawShape>(kind: Kind, shape: Shape) {
+  return z.object({ kind: z.literal(kind), ...shape });
+}
 
 const testType = z.enum(TEST_TYPES);
-const alert = { alertKind: z.enum(ALERT_KINDS), severity: z.enum(SEVERITIES), testType: testType.nullable() };
+const sessionId = responseField.id;
+const reportId = responseField.id;
 
-/** What happened to a senior. The app puts it into words. */
-export const Happening = z.discriminatedUnion('kind', [
-  happening('synced', { days: z.number() }),
-  happening('test_finished', {
-    sessionId: stored.id,
+/** Structured event data. The app formats it as a sentence. */
+const EventPayload = z.discriminatedUnion('kind', [
+  definePayload('synced', { syncCount: z.number().describe('Consecutive uploads merged into this event') }),
+  definePayload('test_finished', {
+    sessionId,
     testType,
     score: z.number(),
     maxScore: z.number(),
     band: z.enum(BANDS),
   }),
-  happening('test_requested', { testType }),
-  happening('test_set_aside', { sessionId: stored.id, testType, reason: z.string() }),
-  happening('test_restored', { sessionId: stored.id, testType }),
-  happening('round_played', { game: z.enum(GAMES), level: z.number(), score: z.number() }),
-  happening('goal_changed', {
+  definePayload('test_requested', { testType }),
+  definePayload('test_set_aside', { sessionId, testType, reason: z.string() }),
+  definePayload('test_restored', { sessionId, testType }),
+  definePayload('round_played', { game: z.enum(GAMES), level: z.number(), score: z.number() }),
+  definePayload('goal_changed', {
     change: z.enum(['added', 'suggested', 'accepted', 'declined', 'edited', 'removed']),
-    type: z.enum(GOAL_TYPES),
-    customLabel: z.string().nullable(),
-    target: z.number(),
-    period: z.enum(GOAL_PERIODS),
+    goal: GoalDefinition,
   }),
-  happening('alert_raised', { ...alert, figures: AlertFigures }),
-  happening('alert_worsened', { ...alert, figures: AlertFigures }),
-  happening('alert_resolved', alert),
-  happening('alert_handled', {
-    ...alert,
-    outcome: z.enum(OUTCOMES).nullable(),
+  definePayload('alert_raised', { alert: AlertType, figures: AlertFigures }),
+  definePayload('alert_worsened', { alert: AlertType, figures: AlertFigures }),
+  definePayload('alert_resolved', { alert: AlertType }),
+  definePayload('alert_handled', {
+    alert: AlertType,
+    outcome: z.enum(HANDLING_OUTCOMES).nullable(),
     note: z.string().nullable(),
-    followUpOn: stored.date,
+    followUpOn: responseField.date,
   }),
-  happening('alert_reopened', alert),
-  happening('level_accepted', { steps: z.number() }),
-  happening('paused', Pause.omit({ id: true }).shape),
-  happening('resumed', {}),
-  happening('wearable_use_noted', { usesWearable: z.boolean() }),
-  happening('note', { noteId: stored.id, body: z.string() }),
-  happening('report_sent', { reportId: stored.id }),
-  happening('report_read', { reportId: stored.id }),
-  happening('report_withdrawn', { reportId: stored.id }),
-  happening('assigned', {}),
-  happening('unassigned', {}),
+  definePayload('alert_reopened', { alert: AlertType }),
+  definePayload('level_accepted', { steps: z.number() }),
+  definePayload('paused', Pause.omit({ id: true }).shape),
+  definePayload('resumed', {}),
+  definePayload('wearable_use_noted', { usesWearable: z.boolean() }),
+  definePayload('note', { body: z.string() }),
+  definePayload('report_sent', { reportId }),
+  definePayload('report_read', { reportId }),
+  definePayload('report_withdrawn', { reportId }),
+  definePayload('assigned', {}),
+  definePayload('unassigned', {}),
 ]);
-export type Happening = z.output<typeof Happening>;
+export type EventPayload = z.output<typeof EventPayload>;
 
 export const TimelineEvent = z.object({
-  id: stored.id,
-  seniorId: stored.id,
+  id: responseField.id,
+  seniorId: responseField.id,
   seniorName: z.string(),
-  actorName: z.string().nullable().describe('Null where the rules acted, or a former member'),
-  at: stored.instant,
-  what: Happening,
+  actorId: responseField.id
+    .nullable()
+    .describe('The formal caregiver who acted; null for other events and deleted accounts'),
+  actorName: z.string().nullable(),
+  occurredAt: responseField.instant,
+  payload: EventPayload,
 });
 export type TimelineEvent = z.output<typeof TimelineEvent>;
 
-export const Updates = listOf(TimelineEvent).extend({
-  seenAt: stored.instant.nullable().describe('When this caregiver last looked'),
+export const TimelineQuery = PageQuery.extend({
+  kind: z.literal('note').optional().describe('Return care notes only'),
 });
-export type Updates = z.output<typeof Updates>;
+export type TimelineQuery = z.output<typeof TimelineQuery>;
+
+export const UpdateList = createListSchema(TimelineEvent).extend({
+  seenUntil: responseField.instant
+    .nullable()
+    .describe('Timestamp of the newest event that this caregiver has seen'),
+});
+export type UpdateList = z.output<typeof UpdateList>;
+
+export const UpdatesSeenInput = z.object({ seenUntil: instant });

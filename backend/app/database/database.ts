@@ -1,85 +1,91 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import type { Kysely } from 'kysely';
 import pg from 'pg';
-import type { Actor } from '../context';
+import type { AuthenticatedUser } from '../context';
 import { openPool } from './pool';
+import { createQueryBuilder, runWithQueryBuilder } from './query-builder';
 import type { Tables } from './tables';
 
-export type Db = Kysely<Tables>;
+export type QueryBuilder = Kysely<Tables>;
+type TransactionBody<Result> = (db: QueryBuilder) => Promise<Result>;
 
 export interface Database {
-  /** Owns the tables, so row security does not bind it. */
-  system: Db;
+  /** Connects as the tables' owner, so row-level security does not apply. */
+  system: QueryBuilder;
   systemPool: pg.Pool;
-  /** One transaction on the request pool, in which the policies know who is asking. */
-  asUser<T>(user: Actor, work: (db: Db) => Promise<T>): Promise<T>;
+  runWriteTransaction<Result>(user: AuthenticatedUser, body: TransactionBody<Result>): Promise<Result>;
+  runReadTransaction<Result>(user: AuthenticatedUser, body: TransactionBody<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
-// Compiling a plan to machine code takes longer than any of our queries.
-const SESSION_OPTIONS = '-c search_path=app -c jit=off';
-const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
-const kyselyOn = (pool: PostgresPool): Db =>
-  new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [camelCase] });
+// JIT compilation takes longer than any of our queries.
+const SESSION_OPTIONS = '-c search_path=app -c jit=off -c timezone=UTC';
 
 export function openDatabase(url: string): Database {
   const systemPool = openPool(url, { max: 5, options: SESSION_OPTIONS });
+  // With `pipeline`, queries that are started together, as in `Promise.all`, share one round trip.
   const requestPool = openPool(url, {
     max: 10,
     pipeline: true,
     options: `${SESSION_OPTIONS} -c role=pg_database_owner`,
   });
   return {
-    system: kyselyOn(systemPool),
+    system: createQueryBuilder(systemPool),
     systemPool,
-    asUser: (user, work) => transact(requestPool, user, work),
+    runWriteTransaction: (user, body) => runWriteTransaction(requestPool, user, body),
+    runReadTransaction: (user, body) => runReadTransaction(requestPool, user, body),
     async close() {
       await Promise.all([systemPool.end(), requestPool.end()]);
     },
   };
 }
 
-async function transact<T>(pool: pg.Pool, user: Actor, work: (db: Db) => Promise<T>): Promise<T> {
+/** The user id is transaction-local, so it cannot remain on the pooled connection. */
+function beginTransaction(client: pg.PoolClient, user: AuthenticatedUser, mode: 'read write' | 'read only') {
+  return client.query(
+    `begin ${mode}; select app.authenticate_user(${pg.escapeLiteral(user.id)}, ${pg.escapeLiteral(user.sessionId)})`,
+  );
+}
+
+/** Destroys the connection if the rollback fails. */
+function rollBackAndRelease(client: pg.PoolClient): void {
+  client.query('rollback').then(
+    () => client.release(),
+    () => client.release(true),
+  );
+}
+
+async function runWriteTransaction<Result>(
+  pool: pg.Pool,
+  user: AuthenticatedUser,
+  body: TransactionBody<Result>,
+): Promise<Result> {
   const client = await pool.connect();
-  let broken = false;
   try {
-    // The identity is local to the transaction, so it cannot stay on the pooled connection.
-    await client.query(
-      `begin; select app.act_as(${pg.escapeLiteral(user.id)}, ${pg.escapeLiteral(user.sessionId)})`,
-    );
-    const result = await work(builderFor(client));
+    await beginTransaction(client, user, 'read write');
+    const result = await runWithQueryBuilder(client, body);
     await client.query('commit');
+    client.release();
     return result;
   } catch (error) {
-    await client.query('rollback').catch(() => (broken = true));
+    rollBackAndRelease(client);
     throw error;
+  }
+}
+
+/** Starts `body` without waiting for authentication. If that fails, PostgreSQL rejects the pipelined queries. */
+async function runReadTransaction<Result>(
+  pool: pg.Pool,
+  user: AuthenticatedUser,
+  body: TransactionBody<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    const authentication = beginTransaction(client, user, 'read only');
+    const result = runWithQueryBuilder(client, body);
+    await Promise.allSettled([authentication, result]);
+    await authentication;
+    return await result;
   } finally {
-    client.release(broken);
+    rollBackAndRelease(client);
   }
-}
-
-const builders = new WeakMap<pg.PoolClient, Db>();
-
-function builderFor(client: pg.PoolClient): Db {
-  let db = builders.get(client);
-  if (!db) {
-    // Only what Kysely needs to run a statement: we open no cursors, and `transact` releases the client.
-    const connection = {
-      query: (text: string, values: unknown[]) => client.query({ name: statementName(text), text, values }),
-      release: () => undefined,
-    } as unknown as PostgresPoolClient;
-    db = kyselyOn({ connect: () => Promise.resolve(connection), end: () => Promise.resolve(), options: {} });
-    builders.set(client, db);
-  }
-  return db;
-}
-
-const MOST_PREPARED_STATEMENTS = 1000;
-const statementNames = new Map<string, string>();
-
-/** Planning a query under row security costs more than running it, so each one is prepared once a connection. */
-function statementName(text: string): string | undefined {
-  if (!statementNames.has(text) && statementNames.size < MOST_PREPARED_STATEMENTS) {
-    statementNames.set(text, `s${statementNames.size}`);
-  }
-  return statementNames.get(text);
 }

@@ -1,13 +1,13 @@
 import type { Settings } from '../settings';
-import { type Mailer, smtpMailer } from './mailer';
+import { createSmtpMailer, type Mailer } from './mailer';
 import type { PushGateway } from './push';
 
 export interface Gateways {
   mailer: Mailer;
-  /** Keenwell uses no push vendor, so there is one only where an entry point hands it in. */
+  /** Keenwell uses no push vendor, so this is set only when an entry point injects it. */
   push?: PushGateway;
 }
 
-export function realGateways(settings: Settings): Gateways {
-  return { mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) };
+export function createGateways(settings: Settings): Gateways {
+  return { mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM) };
 }

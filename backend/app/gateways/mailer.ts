@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-/** Plain text only, so nothing that a user typed can become markup. */
+/** Plain text only, so that user input is never interpreted as markup. */
 export interface Mail {
   to: string;
   subject: string;
@@ -11,7 +11,7 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-export function smtpMailer(url: string, from: string): Mailer {
+export function createSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(url);
   return {
     async send(mail) {

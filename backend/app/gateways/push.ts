@@ -2,7 +2,7 @@ import type { DeviceToken } from '@keenwell/domain/api/accounts';
 import type { PushPayload } from '@keenwell/domain/api/frames';
 
 export interface PushGateway {
-  /** The token belongs to one sign-in, and must go when that ends. */
+  /** The token must be deleted when the session `sessionId` ends. */
   register(token: DeviceToken & { userId: string; sessionId: string }): Promise<void>;
   notify(userId: string, payload: PushPayload): Promise<void>;
 }

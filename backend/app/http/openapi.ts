@@ -1,10 +1,10 @@
 import swagger from '@fastify/swagger';
-import { Problem } from '@keenwell/domain/api/common';
+import { ErrorResponse } from '@keenwell/domain/api/common';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { forAnyone } from './router';
+import { PUBLIC } from './router';
 
-export async function describeRoutes(app: FastifyInstance): Promise<void> {
+export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -18,10 +18,10 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
         ...input,
         schema: {
           ...input.schema,
-          response: { ...(input.schema.response as object), default: Problem },
-          security: input.route.config?.access === 'anyone' ? [] : [{ accessToken: [] }],
+          response: { ...(input.schema.response as object), default: ErrorResponse },
+          security: input.route.config?.access === 'public' ? [] : [{ accessToken: [] }],
         },
       }),
   });
-  app.get('/openapi.json', { config: forAnyone, schema: { hide: true } }, () => app.swagger());
+  app.get('/openapi.json', { config: PUBLIC, schema: { hide: true } }, () => app.swagger());
 }

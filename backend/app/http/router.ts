@@ -1,4 +1,4 @@
-import type { Done } from '@keenwell/domain/api/common';
+import type { OkResponse } from '@keenwell/domain/api/common';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 
 export type App = Parameters<FastifyPluginCallbackZod>[0];
@@ -6,12 +6,23 @@ export type App = Parameters<FastifyPluginCallbackZod>[0];
 /** The default export of each file in `routers/`. */
 export type Router = (app: App) => void;
 
-export const forAnyone = { access: 'anyone' } as const;
-export const forSeniors = { access: ['senior'] } as const;
-export const forFormal = { access: ['formal'] } as const;
-export const forInformal = { access: ['informal'] } as const;
-export const forCaregivers = { access: ['formal', 'informal'] } as const;
-export const forSeniorsAndFormal = { access: ['senior', 'formal'] } as const;
+// Values for a route's `config`.
+export const PUBLIC = { access: 'public' } as const;
+export const SENIOR_ONLY = { access: ['senior'] } as const;
+export const FORMAL_ONLY = { access: ['formal'] } as const;
+export const INFORMAL_ONLY = { access: ['informal'] } as const;
+export const CAREGIVER_ONLY = { access: ['formal', 'informal'] } as const;
+export const SENIOR_OR_FORMAL = { access: ['senior', 'formal'] } as const;
 
-/** The answer of a call that has no record to give back: `request.run(...).then(done)`. */
-export const done = (): Done => ({ ok: true });
+/** For a service that returns no record: `request.callService(...).then(createOkResponse)`. */
+export function createOkResponse(): OkResponse {
+  return { ok: true };
+}
+
+/**
+ * A route's `serializerCompiler` that skips response validation, for large and frequent responses. It does not
+ * strip unknown fields, so the service must return exactly the fields of the schema.
+ */
+export function createUnvalidatedSerializer(): (body: unknown) => string {
+  return (body) => JSON.stringify(body);
+}

@@ -1,20 +1,20 @@
 import { extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { forAnyone } from './router';
+import { PUBLIC } from './router';
 
-/** Scripts and assets have their content's hash in their name. */
-const HASHED = /^(_expo|assets)\//;
+/** Scripts and assets have a content hash in their file name. */
+const HASHED_PATH = /^(_expo|assets)\//;
 
-/** Serves the exported web app. Any path that names no file is one of the app's own screens. */
+/** Serves the exported web app. A path without a file extension is a client-side route, and gets `index.html`. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
   await app.register(fastifyStatic, { root, serve: false, preCompressed: true });
-  const page = { config: forAnyone, schema: { hide: true } };
-  for (const path of ['/', '/app']) app.get(path, page, (_request, reply) => reply.redirect('/app/'));
-  app.get<{ Params: { '*': string } }>('/app/*', page, ({ params: { '*': path } }, reply) =>
+  const options = { config: PUBLIC, schema: { hide: true } };
+  for (const path of ['/', '/app']) app.get(path, options, (_request, reply) => reply.redirect('/app/'));
+  app.get<{ Params: { '*': string } }>('/app/*', options, ({ params: { '*': path } }, reply) =>
     reply.sendFile(
       extname(path) ? path : 'index.html',
-      HASHED.test(path) ? { maxAge: '1y', immutable: true } : {},
+      HASHED_PATH.test(path) ? { maxAge: '1y', immutable: true } : {},
     ),
   );
 }

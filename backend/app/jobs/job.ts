@@ -1,22 +1,24 @@
 import { sql } from 'kysely';
-import type { Context, Work } from '../context';
+import type { Context, Transaction } from '../context';
 
-/** Each file in `tasks/` exports one of these as its default. A payload holds ids and nothing else. */
+/** The default export of each file in `tasks/`. A payload contains ids only. */
 export interface Job<Payload = unknown> {
   name: string;
-  /** Makes it a timed job, which one process runs at each match however many there are. */
+  /** A cron expression. One process runs the job at each match, however many processes there are. */
   cron?: string;
-  /** Throw to be tried again later. */
-  run(context: Context, payload: Payload): Promise<void>;
+  /** Throwing schedules a retry. `signal` aborts when the server shuts down. */
+  run(context: Context, payload: Payload, signal?: AbortSignal): Promise<void>;
 }
 
-/** Queues the job in the caller's transaction. A waiting job with the same key is replaced. */
-export async function enqueue<Payload>(
-  { db }: Work,
+/**
+ * Enqueues `job` in the transaction, replacing a waiting job with the same payload. The job key contains every id
+ * in `payload`, which is how account deletion finds a user's jobs.
+ */
+export async function enqueueJob<Payload extends Record<string, string>>(
+  { db }: Transaction,
   job: Job<Payload>,
   payload: Payload,
-  key?: string,
 ): Promise<void> {
-  const jobKey = key === undefined ? null : `${job.name}:${key}`;
-  await sql`select app.enqueue(${job.name}, ${JSON.stringify(payload)}, ${jobKey})`.execute(db);
+  const jobKey = [job.name, ...Object.values(payload)].join(':');
+  await sql`select app.enqueue_job(${job.name}, ${JSON.stringify(payload)}, ${jobKey})`.execute(db);
 }

@@ -1,43 +1,43 @@
 import type { WebSocket } from '@fastify/websocket';
-import { CLOSE_SIGNED_OUT, type ServerFrame } from '@keenwell/domain/api/frames';
-import type { Actor } from '../context';
+import { CLOSE_UNAUTHORIZED, type ServerFrame } from '@keenwell/domain/api/frames';
+import type { AuthenticatedUser } from '../context';
 
-const MOST_UNSENT_BYTES = 1024 * 1024;
-const MOST_WAITING_STEPS = 2000;
-const CLOSE_TRY_AGAIN = 1013;
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+const MAX_QUEUED_TASKS = 2000;
+const CLOSE_TRY_AGAIN_LATER = 1013;
 
-/** One signed-in socket. An app that loses it reconnects and fetches what it missed, so dropping it loses nothing. */
+/** An authenticated socket. Terminating it loses no data, because the app reconnects and refetches. */
 export class Connection {
-  readonly user: Actor;
+  readonly user: AuthenticatedUser;
   readonly #socket: WebSocket;
-  readonly #lastStep = { incoming: Promise.resolve(), outgoing: Promise.resolve() };
-  #waiting = 0;
+  readonly #lastTask = { incoming: Promise.resolve(), outgoing: Promise.resolve() };
+  #queuedTaskCount = 0;
 
-  constructor(socket: WebSocket, user: Actor) {
+  constructor(socket: WebSocket, user: AuthenticatedUser) {
     this.#socket = socket;
     this.user = user;
   }
 
-  /** Runs the steps of one direction one after another, so that frames keep their order. A step must not throw. */
-  inTurn(direction: 'incoming' | 'outgoing', step: () => Promise<void>): void {
-    if (++this.#waiting > MOST_WAITING_STEPS) this.#socket.terminate();
-    this.#lastStep[direction] = this.#lastStep[direction].then(async () => {
-      // What a client sent before it left still counts; what we would send to it no longer does.
-      if (direction === 'incoming' || this.#socket.readyState === this.#socket.OPEN) await step();
-      this.#waiting--;
+  /** Runs the tasks of each `direction` sequentially, which preserves frame order. `task` must not reject. */
+  enqueueTask(direction: 'incoming' | 'outgoing', task: () => Promise<void>): void {
+    if (++this.#queuedTaskCount > MAX_QUEUED_TASKS) this.#socket.terminate();
+    this.#lastTask[direction] = this.#lastTask[direction].then(async () => {
+      // Frames received before the socket closed are still processed.
+      if (direction === 'incoming' || this.#socket.readyState === this.#socket.OPEN) await task();
+      this.#queuedTaskCount--;
     });
   }
 
-  send(frame: ServerFrame): void {
-    if (this.#socket.bufferedAmount > MOST_UNSENT_BYTES) this.#socket.terminate();
+  sendFrame(frame: ServerFrame): void {
+    if (this.#socket.bufferedAmount > MAX_BUFFERED_BYTES) this.#socket.terminate();
     else this.#socket.send(JSON.stringify(frame));
   }
 
-  signOut(): void {
-    this.#socket.close(CLOSE_SIGNED_OUT);
+  closeAsUnauthorized(): void {
+    this.#socket.close(CLOSE_UNAUTHORIZED);
   }
 
-  askToReconnect(): void {
-    this.#socket.close(CLOSE_TRY_AGAIN);
+  closeForReconnect(): void {
+    this.#socket.close(CLOSE_TRY_AGAIN_LATER);
   }
 }

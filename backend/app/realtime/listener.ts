@@ -1,50 +1,56 @@
 import pg from 'pg';
-import { CHANNEL, type Signal } from './notify';
+import { CHANNEL, type Notification } from './notifications';
 
-interface Hearer {
-  signal(userId: string, signal: Signal): void;
-  /** Signals sent while this was false are lost. */
-  setListening(listening: boolean): void;
+const RECONNECT_DELAY_MS = 500;
+
+interface Subscriber {
+  handleNotification(userId: string, notification: Notification): void;
+  /** Notifications sent while `isListening` is false are lost. */
+  setListening(isListening: boolean): void;
 }
 
-const RETRY_MS = 500;
+/** Opens the LISTEN connection and reopens it whenever it closes. Returns a function that stops it. */
+export async function startListener(
+  connectionString: string,
+  subscriber: Subscriber,
+): Promise<() => Promise<void>> {
+  let isStopped = false;
+  let currentClient: pg.Client;
+  let reconnectTimer: NodeJS.Timeout | undefined;
 
-/** Holds the LISTEN connection, and opens a new one whenever it drops. Gives the function that stops it. */
-export async function listen(connectionString: string, hearer: Hearer): Promise<() => Promise<void>> {
-  let stopped = false;
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-
-  async function connect() {
-    const own = new pg.Client({
+  async function openConnection() {
+    const client = new pg.Client({
       connectionString,
       connectionTimeoutMillis: 5000,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
     });
-    client = own;
-    own.on('notification', ({ payload = '' }) => {
-      const gap = payload.indexOf(' ');
-      hearer.signal(payload.slice(0, gap), JSON.parse(payload.slice(gap + 1)) as Signal);
+    currentClient = client;
+    client.on('notification', ({ payload = '' }) => {
+      const separatorIndex = payload.indexOf(' ');
+      subscriber.handleNotification(
+        payload.slice(0, separatorIndex),
+        JSON.parse(payload.slice(separatorIndex + 1)) as Notification,
+      );
     });
-    own.on('error', () => void own.end());
-    own.once('end', () => {
-      hearer.setListening(false);
-      if (!stopped) retry = setTimeout(() => void connect(), RETRY_MS);
+    client.on('error', () => void client.end());
+    client.once('end', () => {
+      subscriber.setListening(false);
+      if (!isStopped) reconnectTimer = setTimeout(() => void openConnection(), RECONNECT_DELAY_MS);
     });
     try {
-      await own.connect();
-      await own.query(`listen ${CHANNEL}`);
-      hearer.setListening(true);
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+      subscriber.setListening(true);
     } catch {
-      await own.end();
+      await client.end();
     }
   }
 
-  await connect();
+  await openConnection();
   return async () => {
-    stopped = true;
-    clearTimeout(retry);
-    await client.end();
+    isStopped = true;
+    clearTimeout(reconnectTimer);
+    await currentClient.end();
   };
 }

@@ -1,11 +1,11 @@
-import { Done } from '@keenwell/domain/api/common';
-import { type App, done, forAnyone } from '../http/router';
+import { OkResponse } from '@keenwell/domain/api/common';
+import { type App, createOkResponse, PUBLIC } from '../http/router';
 import { pingDatabase } from '../services/health';
 
-export default function health(app: App) {
-  app.get(
-    '/health',
-    { config: forAnyone, schema: { summary: 'Answers while the database does', response: { 200: Done } } },
-    () => pingDatabase(app.context).then(done),
-  );
+export default function registerHealthRoutes(app: App) {
+  app.get('/health', {
+    config: PUBLIC,
+    schema: { summary: 'Check that the database responds', response: { 200: OkResponse } },
+    handler: () => pingDatabase(app.context).then(createOkResponse),
+  });
 }

@@ -1,59 +1,88 @@
-import { IdParams } from '@keenwell/domain/api/common';
-import { Assignment, CodeEntry, CodeOwner, Grant, GrantInput } from '@keenwell/domain/api/sharing';
-import { type App, forSeniors, forSeniorsAndFormal } from '../http/router';
-import { findCodeOwner } from '../services/sharing/codes';
+import { createListSchema, IdParams, OkResponse } from '@keenwell/domain/api/common';
+import {
+  Assignment,
+  Grant,
+  GrantInput,
+  InviteCodeInput,
+  LinkedCaregiver,
+  PublicProfile,
+  SharedSenior,
+} from '@keenwell/domain/api/sharing';
+import { type App, createOkResponse, INFORMAL_ONLY, SENIOR_ONLY, SENIOR_OR_FORMAL } from '../http/router';
+import { findCodeOwner } from '../services/sharing/code-lookup';
+import { dismissGrant, listLinkedCaregivers, listSharedSeniors } from '../services/sharing/link-lists';
 import { endAssignment, endGrant, saveAssignment, saveGrant } from '../services/sharing/links';
 
-export default function links(app: App) {
-  app.post(
-    '/invite-codes/lookup',
-    { schema: { summary: 'Whose code this is', body: CodeEntry, response: { 200: CodeOwner } } },
-    (request) => request.run(findCodeOwner, request.body.inviteCode),
-  );
-
-  app.put(
-    '/assignments/:id',
-    {
-      config: forSeniors,
-      schema: {
-        summary: 'Let a formal caregiver see everything',
-        params: IdParams,
-        body: CodeEntry,
-        response: { 200: Assignment },
-      },
+export default function registerLinkRoutes(app: App) {
+  app.post('/invite-codes/lookup', {
+    config: SENIOR_ONLY,
+    schema: {
+      summary: 'Get the caregiver who owns an invite code',
+      body: InviteCodeInput,
+      response: { 200: PublicProfile },
     },
-    (request) => request.run(saveAssignment, request.params.id, request.body.inviteCode),
-  );
+    handler: (request) => request.callService(findCodeOwner, request.body.inviteCode),
+  });
 
-  app.delete(
-    '/assignments/:id',
-    {
-      config: forSeniorsAndFormal,
-      schema: { summary: 'End an assignment', params: IdParams, response: { 200: Assignment } },
+  app.get('/caregivers', {
+    config: SENIOR_ONLY,
+    schema: {
+      summary: 'List active assignments and grants',
+      response: { 200: createListSchema(LinkedCaregiver) },
     },
-    (request) => request.run(endAssignment, request.params.id),
-  );
+    handler: (request) => request.callService(listLinkedCaregivers),
+  });
 
-  app.put(
-    '/grants/:id',
-    {
-      config: forSeniors,
-      schema: {
-        summary: 'Share chosen scopes with an informal caregiver',
-        params: IdParams,
-        body: GrantInput,
-        response: { 200: Grant },
-      },
+  app.put('/assignments/:id', {
+    config: SENIOR_ONLY,
+    schema: {
+      summary: 'Share everything with a formal caregiver',
+      params: IdParams,
+      body: InviteCodeInput,
+      response: { 200: Assignment },
     },
-    (request) => request.run(saveGrant, request.params.id, request.body),
-  );
+    handler: (request) => request.callService(saveAssignment, request.params.id, request.body.inviteCode),
+  });
 
-  app.delete(
-    '/grants/:id',
-    {
-      config: { access: ['senior', 'informal'] },
-      schema: { summary: 'Revoke a grant', params: IdParams, response: { 200: Grant } },
+  app.delete('/assignments/:id', {
+    config: SENIOR_OR_FORMAL,
+    schema: { summary: 'End an assignment', params: IdParams, response: { 200: Assignment } },
+    handler: (request) => request.callService(endAssignment, request.params.id),
+  });
+
+  app.get('/grants', {
+    config: INFORMAL_ONLY,
+    schema: {
+      summary: 'List the latest grant of each senior',
+      response: { 200: createListSchema(SharedSenior) },
     },
-    (request) => request.run(endGrant, request.params.id),
-  );
+    handler: (request) => request.callService(listSharedSeniors),
+  });
+
+  app.put('/grants/:id', {
+    config: SENIOR_ONLY,
+    schema: {
+      summary: 'Share scopes with an informal caregiver',
+      params: IdParams,
+      body: GrantInput,
+      response: { 200: Grant },
+    },
+    handler: (request) => request.callService(saveGrant, request.params.id, request.body),
+  });
+
+  app.delete('/grants/:id', {
+    config: { access: ['senior', 'informal'] },
+    schema: { summary: 'Revoke a grant', params: IdParams, response: { 200: Grant } },
+    handler: (request) => request.callService(endGrant, request.params.id),
+  });
+
+  app.post('/grants/:id/dismiss', {
+    config: INFORMAL_ONLY,
+    schema: {
+      summary: 'Remove a revoked grant from the list',
+      params: IdParams,
+      response: { 200: OkResponse },
+    },
+    handler: (request) => request.callService(dismissGrant, request.params.id).then(createOkResponse),
+  });
 }

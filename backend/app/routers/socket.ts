@@ -1,41 +1,41 @@
-import { CLOSE_SIGNED_OUT } from '@keenwell/domain/api/frames';
+import { CLOSE_UNAUTHORIZED } from '@keenwell/domain/api/frames';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { asUser } from '../context';
-import { toRefusal } from '../http/errors';
-import { type App, forAnyone } from '../http/router';
-import { type Bearer, readAccessToken } from '../services/accounts/access-tokens';
+import { readAsUser } from '../context';
+import { toHttpError } from '../http/error-mapping';
+import { type App, PUBLIC } from '../http/router';
+import { type VerifiedToken, verifyAccessToken } from '../services/accounts/access-tokens';
 
-export default function socket(app: App) {
-  const admitted = new WeakMap<FastifyRequest['raw'], Bearer>();
+export default function registerSocketRoute(app: App) {
+  const tokensByRequest = new WeakMap<FastifyRequest['raw'], VerifiedToken>();
 
   app.get(
     '/ws',
     {
       websocket: true,
-      config: forAnyone,
+      config: PUBLIC,
       schema: {
-        summary: 'The WebSocket for live updates and chat',
+        summary: 'Open the WebSocket for live updates and chat',
         querystring: z.object({ token: z.string().catch('') }),
       },
-      // Checked before the upgrade, so that a socket hears every change from the moment that it is open.
+      // Authenticates before the upgrade, so that the socket receives every notification from the moment it opens.
       async preHandler(request) {
-        const bearer = await readAccessToken(app.context, request.query.token);
-        if (!bearer) return;
+        const token = await verifyAccessToken(app.context, request.query.token);
+        if (!token) return;
         try {
-          await asUser(app.context, bearer.user, () => Promise.resolve());
-          admitted.set(request.raw, bearer);
+          await readAsUser(app.context, token.user, () => Promise.resolve());
+          tokensByRequest.set(request.raw, token);
         } catch (error) {
-          const refusal = toRefusal(error, request.log);
-          if (refusal.status !== 401) throw refusal;
+          const httpError = toHttpError(error, request.log);
+          if (httpError.status !== 401) throw httpError;
         }
       },
     },
-    // A phone cannot tell a refused upgrade from being offline, so a bad token is accepted and then closed.
-    (connection, request) => {
-      const bearer = admitted.get(request.raw);
-      if (bearer) app.hub.admit(connection, bearer);
-      else connection.close(CLOSE_SIGNED_OUT);
+    // React Native reports a rejected upgrade like a network failure, so an invalid token gets a close code instead.
+    (socket, request) => {
+      const token = tokensByRequest.get(request.raw);
+      if (token) app.sockets.addSocket(socket, token);
+      else socket.close(CLOSE_UNAUTHORIZED);
     },
   );
 }

@@ -2,81 +2,89 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { devContext } from '@keenwell/dev-server/context';
-import { databaseUrl, dropDatabase, ensureDatabase } from '@keenwell/dev-server/databases';
+import { createDevContext } from '@keenwell/dev-server/context';
+import { dropDatabase, ensureDatabase, getDatabaseUrl } from '@keenwell/dev-server/databases';
 import { startMailCatcher } from '@keenwell/dev-server/mail-catcher';
 import { sql } from 'kysely';
+import { runAsUser } from '../../app/context';
 import { buildServer } from '../../app/server';
-import { Client, signUp } from './people';
-import { until } from './until';
+import { evaluateDueSeniors } from '../../app/services/tracking/scheduled-evaluation';
+import { ApiClient } from './client';
+import { createUser } from './users';
+import { waitUntil } from './wait';
 
-/** The real server on a loopback port, with a database, a media folder, an SMTP server and a clock of its own. */
+/** Starts the real server on a loopback port, with its own database, media directory, SMTP server and clock. */
 export async function startTestServer({ webRoot = undefined, settings = {} } = {}) {
-  const DATABASE_URL = databaseUrl(`keenwell_test_${randomUUID().slice(0, 8)}`);
+  const DATABASE_URL = getDatabaseUrl(`keenwell_test_${randomUUID().slice(0, 8)}`);
   const MEDIA_DIR = await mkdtemp(join(tmpdir(), 'keenwell-media-'));
-  const mail = await startMailCatcher();
+  const mailCatcher = await startMailCatcher();
   await ensureDatabase(DATABASE_URL);
-  let aheadMs = 0;
+  let clockOffsetMs = 0;
   let port = 0;
 
   const server = {
     url: '',
     app: undefined,
     context: undefined,
-    mail,
+    anonymous: undefined,
+    mailCatcher,
 
-    now: () => new Date(Date.now() + aheadMs).toISOString(),
-    /** The clock runs on from there. With no argument it returns to the real time. */
+    getNow: () => new Date(Date.now() + clockOffsetMs).toISOString(),
+    /** The clock keeps running from `instant`. Without an argument, it returns to the real time. */
     setClock(instant = undefined) {
-      aheadMs = instant ? Date.parse(instant) - Date.now() : 0;
+      clockOffsetMs = instant ? Date.parse(instant) - Date.now() : 0;
     },
-    advance({ days = 0, hours = 0, minutes = 0 }) {
-      aheadMs += ((days * 24 + hours) * 60 + minutes) * 60_000;
+    advanceClock({ days = 0, hours = 0, minutes = 0 }) {
+      clockOffsetMs += ((days * 24 + hours) * 60 + minutes) * 60_000;
+    },
+    /** Runs the scheduled evaluation until no senior is due. */
+    async runScheduledEvaluation() {
+      await evaluateDueSeniors(server.context);
+      // The cron job may be evaluating one senior concurrently. This waits for its row lock.
+      await server.query('select from senior_status for share');
     },
 
-    nobody: undefined,
-    /** Registers someone and sets up their profile. */
-    signUp: (role, profile = {}) => signUp(server, role, profile),
+    createUser: (role, profile = {}) => createUser(server, role, profile),
 
-    /** Rows of a statement that row security does not bind. */
-    sql: async (text, values = []) => (await server.context.database.systemPool.query(text, values)).rows,
-    /** Rows of a statement under the request role, as that person. Column names come back in camel case. */
-    sqlAs: (person, text) =>
-      server.context.database.asUser(person.actor, async (db) => (await sql.raw(text).execute(db)).rows),
+    /** Returns the rows of a statement that bypasses row-level security. */
+    query: async (text, values = []) => (await server.context.database.systemPool.query(text, values)).rows,
+    /** Returns the rows of a statement under the request role, as `user`. Column names are in camel case. */
+    queryAs: (user, text) =>
+      runAsUser(server.context, user, async ({ db }) => (await sql.raw(text).execute(db)).rows),
 
-    mailsTo: (address) => mail.messages.filter(({ to }) => to === address),
-    /** Waits for the nth message to an address, counted from 1. */
-    mailTo: (address, nth = 1) => until(`mail ${nth} to ${address}`, () => server.mailsTo(address)[nth - 1]),
-    /** Waits until every queued job has had its first try. */
-    jobsDone: () =>
-      until('the job queue', async () => {
-        const waiting = await server.sql(
+    listMails: (address) => mailCatcher.messages.filter(({ to }) => to === address),
+    waitForMail: (address, index = 0) =>
+      waitUntil(`mail ${index} to ${address}`, () => server.listMails(address)[index]),
+    /** Waits until every queued job has been attempted once. */
+    waitForJobs: () =>
+      waitUntil('the job queue to drain', async () => {
+        const pendingJobs = await server.query(
           'select from graphile_worker.jobs where locked_at is not null or (attempts = 0 and run_at <= now())',
         );
-        return waiting.length === 0;
+        return pendingJobs.length === 0;
       }),
 
-    /** After `stop`, starts again on the same port and database. */
+    /** After `stop`, this restarts the server on the same port and database. */
     async start() {
       server.context = {
-        ...devContext({ DATABASE_URL, MEDIA_DIR, SMTP_URL: mail.url, ...settings }),
-        clock: server.now,
+        ...createDevContext({ DATABASE_URL, MEDIA_DIR, SMTP_URL: mailCatcher.url, ...settings }),
+        getNow: server.getNow,
       };
       server.app = await buildServer(server.context, { logLevel: process.env.TEST_LOG ?? 'error', webRoot });
       server.url = await server.app.listen({ host: '127.0.0.1', port });
       port = server.app.server.address().port;
     },
     async stop() {
-      const closed = server.app.close();
+      const closing = server.app.close();
       server.app.server.closeAllConnections();
-      await closed;
+      await closing;
     },
     async dispose() {
       await server.stop();
-      await Promise.all([mail.stop(), dropDatabase(DATABASE_URL), rm(MEDIA_DIR, { recursive: true })]);
+      await Promise.all([mailCatcher.stop(), dropDatabase(DATABASE_URL), rm(MEDIA_DIR, { recursive: true })]);
     },
   };
-  server.nobody = new Client(server);
+  server.anonymous = new ApiClient(server);
   await server.start();
   return server;
 }

@@ -1,10 +1,14 @@
-import { afterAll, afterEach } from 'vitest';
+import { afterAll, beforeEach } from 'vitest';
 import { startTestServer } from './server';
 
-/** One server for a test file: `const server = await serverForFile()`. Each test starts at the real time. */
-export async function serverForFile(options = {}) {
+/** A Wednesday. A fixed time keeps tests independent of the real weekday and of midnight. */
+const TEST_START_TIME = '2027-03-10T12:00:00Z';
+
+/** Starts one server for a test file. Each test begins with the server's clock at `TEST_START_TIME`. */
+export async function startSuiteServer(options = {}) {
   const server = await startTestServer(options);
-  afterEach(() => server.setClock());
+  server.setClock(TEST_START_TIME);
+  beforeEach(() => server.setClock(TEST_START_TIME));
   afterAll(() => server.dispose());
   return server;
 }

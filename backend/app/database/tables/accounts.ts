@@ -1,9 +1,10 @@
 import type { Instant } from '@keenwell/domain/calendar';
-import type { DiagnosisStage, Role } from '@keenwell/domain/vocabulary';
+import type { DiagnosisStage, Role } from '@keenwell/domain/enums';
 import type { Generated } from 'kysely';
 
 export type CodePurpose = 'confirm' | 'sign_in';
 export type AttemptKind = 'password' | 'invite_code' | 'code_request';
+export type SignInMethod = 'password' | 'code';
 
 export interface AccountTables {
   users: {
@@ -29,9 +30,15 @@ export interface AccountTables {
   };
   credentials: { userId: string; email: string; emailConfirmed: Generated<boolean>; passwordHash: string };
   inviteCodes: { code: string; userId: string; replaced: Generated<boolean> };
-  sessions: { id: string; userId: string; createdAt: Instant; expiresAt: Instant };
-  refreshTokens: { hash: string; sessionId: string; generation: number; retiresAt: Instant | null };
-  mailedCodes: { userId: string; purpose: CodePurpose; hash: string; tries: number; expiresAt: Instant };
-  attempts: { userId: string; kind: AttemptKind; at: Instant };
+  sessions: { id: string; userId: string; method: SignInMethod; createdAt: Instant; expiresAt: Instant };
+  refreshTokens: { hash: string; sessionId: string; generation: number; validUntil: Instant | null };
+  verificationCodes: {
+    userId: string;
+    purpose: CodePurpose;
+    hash: string;
+    attemptCount: number;
+    expiresAt: Instant;
+  };
+  attempts: { userId: string; kind: AttemptKind; attemptedAt: Instant };
   deviceTokens: { token: string; userId: string; sessionId: string; platform: string };
 }

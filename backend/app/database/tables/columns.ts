@@ -1,4 +1,5 @@
 import type { ColumnType } from 'kysely';
 
-/** A `jsonb` column: read as a value, written as `JSON.stringify` text. */
+/** A JSON column: read as `Value`, written as `JSON.stringify` text. */
 export type Json<Value> = ColumnType<Value, string, string>;
+export type NullableJson<Value> = ColumnType<Value | null, string | null | undefined, string | null>;

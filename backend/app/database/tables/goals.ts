@@ -1,20 +1,8 @@
-import type { Instant, IsoDate } from '@keenwell/domain/calendar';
-import type { GoalPeriod, GoalStatus, GoalType } from '@keenwell/domain/vocabulary';
+import type { GoalTap } from '@keenwell/domain/api/goals';
+import type { StoredGoal } from '@keenwell/domain/goals/lifecycle';
+import type { Json } from './columns';
 
 export interface GoalTables {
-  goals: {
-    id: string;
-    seniorId: string;
-    type: GoalType;
-    customLabel: string | null;
-    target: number;
-    period: GoalPeriod;
-    endDate: IsoDate | null;
-    /** `completed` is derived from the end date. */
-    status: Exclude<GoalStatus, 'completed'>;
-    proposedBy: string | null;
-    startedOn: IsoDate | null;
-    stoppedOn: IsoDate | null;
-    createdAt: Instant;
-  };
+  goals: Omit<StoredGoal, 'previousTargets'> & { previousTargets: Json<StoredGoal['previousTargets']> };
+  goalTaps: GoalTap & { seniorId: string };
 }

@@ -1,18 +1,13 @@
-import type { Instant, IsoDate } from '@keenwell/domain/calendar';
-import type { RiskFlag } from '@keenwell/domain/reports/flags';
+import type { GoalTerms } from '@keenwell/domain/api/goals';
+import type { Recommendation, ReportFigures, ReportHeader } from '@keenwell/domain/api/reports';
+import type { RiskFlag } from '@keenwell/domain/enums';
+import type { NullableJson } from './columns';
 
 export interface ReportTables {
-  reports: {
-    id: string;
-    seniorId: string;
-    authorId: string | null;
-    periodStart: IsoDate;
-    periodEnd: IsoDate;
+  reports: Omit<ReportHeader, 'seniorName' | 'authorName' | 'authorOrg'> & {
     summary: string;
     riskFlags: RiskFlag[];
-    status: 'draft' | 'sent' | 'read';
-    sentAt: Instant | null;
-    readAt: Instant | null;
-    withdrawnAt: Instant | null;
+    figures: NullableJson<ReportFigures>;
   };
+  recommendations: Omit<Recommendation, 'goal'> & { sortIndex: number; goal: NullableJson<GoalTerms> };
 }

@@ -1,5 +1,5 @@
-import type { Instant } from '@keenwell/domain/calendar';
-import type { Scope } from '@keenwell/domain/vocabulary';
+import type { Instant, IsoDate } from '@keenwell/domain/calendar';
+import type { Scope } from '@keenwell/domain/enums';
 
 export type LinkKind = 'assignment' | 'grant';
 
@@ -9,10 +9,14 @@ export interface Link {
   seniorId: string;
   caregiverId: string;
   scopes: Scope[];
+  /** Set for assignments only. */
+  reportDueOn: IsoDate | null;
   createdAt: Instant;
   endedAt: Instant | null;
 }
 
 export interface SharingTables {
   links: Link;
+  invitations: { id: string; seniorId: string; caregiverId: string; expiresAt: Instant };
+  dismissedGrants: { linkId: string };
 }

@@ -1,12 +1,10 @@
 import type { GameRound } from '@keenwell/domain/api/games';
-import type { TestSession } from '@keenwell/domain/api/tests';
+import type { TestRequest, TestSession } from '@keenwell/domain/api/tests';
 import type { Generated } from 'kysely';
-import type { Json } from './columns';
 
 export interface TestAndGameTables {
-  testSessions: Omit<TestSession, 'answers' | 'setAside'> & {
-    answers: Json<string[]>;
-    setAside: Generated<boolean>;
-  };
+  testSessions: Omit<TestSession, 'setAside'> & { utcOffsetMinutes: number; setAside: Generated<boolean> };
+  testSetAsides: { sessionId: string; seniorId: string; reason: string };
+  testRequests: TestRequest & { seniorId: string };
   gameRounds: GameRound;
 }

@@ -1,13 +1,13 @@
 import type { Instant } from '@keenwell/domain/calendar';
-import type { Role } from '@keenwell/domain/vocabulary';
+import type { Role } from '@keenwell/domain/enums';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
-import type { Actor, Context } from '../../context';
+import type { AuthenticatedUser, Context } from '../../context';
 
 const LIFETIME_SECONDS = 15 * 60;
 
-export interface Bearer {
-  user: Actor;
+export interface VerifiedToken {
+  user: AuthenticatedUser;
   expiresAt: Instant;
 }
 
@@ -18,39 +18,39 @@ interface Claims {
   exp: number;
 }
 
-const keyOf = ({ settings }: Context) => new TextEncoder().encode(settings.JWT_SECRET);
+const getSigningKey = ({ settings }: Context) => new TextEncoder().encode(settings.JWT_SECRET);
 
-export function signAccessToken(context: Context, user: Actor): Promise<string> {
-  const issuedAt = Math.floor(Date.parse(context.clock()) / 1000);
+export function signAccessToken(context: Context, user: AuthenticatedUser): Promise<string> {
+  const issuedAt = Math.floor(Date.parse(context.getNow()) / 1000);
   return new SignJWT({ role: user.role, sid: user.sessionId })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(user.id)
     .setIssuedAt(issuedAt)
     .setExpirationTime(issuedAt + LIFETIME_SECONDS)
-    .sign(keyOf(context));
+    .sign(getSigningKey(context));
 }
 
-// Only the signature's check is remembered. The database checks the sign-in itself on every request.
-const verified = new LRUCache<string, Bearer & { secret: string }>({ max: 10_000 });
+// Caches only the signature check. The database checks the session on every request.
+const verifiedTokens = new LRUCache<string, VerifiedToken & { secret: string }>({ max: 10_000 });
 
-/** Gives nothing for a token that is malformed, forged or expired. */
-export async function readAccessToken(context: Context, token: string): Promise<Bearer | undefined> {
-  const now = context.clock();
+/** Returns `undefined` when `token` is malformed, has an invalid signature or has expired. */
+export async function verifyAccessToken(context: Context, token: string): Promise<VerifiedToken | undefined> {
+  const now = context.getNow();
   const secret = context.settings.JWT_SECRET;
-  const known = verified.get(token);
-  if (known?.secret === secret) return known.expiresAt > now ? known : undefined;
+  const cached = verifiedTokens.get(token);
+  if (cached?.secret === secret) return cached.expiresAt > now ? cached : undefined;
   try {
-    const { payload } = await jwtVerify<Claims>(token, keyOf(context), {
+    const { payload } = await jwtVerify<Claims>(token, getSigningKey(context), {
       algorithms: ['HS256'],
       requiredClaims: ['sub', 'role', 'sid', 'exp'],
       currentDate: new Date(now),
     });
-    const bearer = {
+    const verified = {
       user: { id: payload.sub, role: payload.role, sessionId: payload.sid },
       expiresAt: new Date(payload.exp * 1000).toISOString(),
     };
-    verified.set(token, { ...bearer, secret });
-    return bearer;
+    verifiedTokens.set(token, { ...verified, secret });
+    return verified;
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined;
     throw error;

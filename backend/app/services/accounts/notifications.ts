@@ -1,8 +1,9 @@
 import type { DeviceToken, NotificationSettings } from '@keenwell/domain/api/accounts';
-import type { Call, Context } from '../../context';
+import type { PushPayload } from '@keenwell/domain/api/frames';
+import type { Context, UserTransaction } from '../../context';
 import type { Mail } from '../../gateways/mailer';
 
-export function readNotificationSettings({ db, user }: Call): Promise<NotificationSettings> {
+export function getNotificationSettings({ db, user }: UserTransaction): Promise<NotificationSettings> {
   return db
     .selectFrom('notificationSettings')
     .selectAll()
@@ -10,27 +11,27 @@ export function readNotificationSettings({ db, user }: Call): Promise<Notificati
     .executeTakeFirstOrThrow();
 }
 
-export function changeNotificationSettings(
-  { db, user }: Call,
-  change: Partial<NotificationSettings>,
+export function updateNotificationSettings(
+  { db, user }: UserTransaction,
+  changes: Partial<NotificationSettings>,
 ): Promise<NotificationSettings> {
   return db
     .updateTable('notificationSettings')
-    .set({ ...change, userId: user.id })
+    .set({ ...changes, userId: user.id })
     .where('userId', '=', user.id)
     .returningAll()
     .executeTakeFirstOrThrow();
 }
 
-export async function registerDevice({ context, user }: Call, device: DeviceToken): Promise<void> {
+export async function registerDevice({ context, user }: UserTransaction, device: DeviceToken): Promise<void> {
   await context.gateways.push?.register({ ...device, userId: user.id, sessionId: user.sessionId });
 }
 
-/** For jobs. Sends nothing to an unconfirmed address, or to someone who has turned this kind of mail off. */
-export async function mailUser(
+/** Sends nothing if the address is unconfirmed or the user has disabled `setting`. */
+export async function sendNotificationMail(
   context: Context,
   userId: string,
-  kind: 'reportMail' | 'alertMail',
+  setting: 'reportMail' | 'alertMail',
   mail: Omit<Mail, 'to'>,
 ): Promise<void> {
   const recipient = await context.database.system
@@ -39,7 +40,21 @@ export async function mailUser(
     .select('email')
     .where('credentials.userId', '=', userId)
     .where('emailConfirmed', '=', true)
-    .where(kind, '=', true)
+    .where(setting, '=', true)
     .executeTakeFirst();
   if (recipient) await context.gateways.mailer.send({ ...mail, to: recipient.email });
+}
+
+/** Sends nothing if the user has disabled `reportNotice`. */
+export async function sendReportNotice(
+  { database, gateways }: Context,
+  userId: string,
+  payload: PushPayload,
+): Promise<void> {
+  const settings = await database.system
+    .selectFrom('notificationSettings')
+    .select('reportNotice')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (settings?.reportNotice) await gateways.push?.notify(userId, payload);
 }

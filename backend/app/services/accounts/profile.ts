@@ -1,10 +1,11 @@
 import type { ProfileChange, User } from '@keenwell/domain/api/accounts';
-import type { Call } from '../../context';
-import { invalid } from '../../refusals';
-import { isTimeZone } from '../../zones';
-import { changeSenior } from '../tracking/changes';
+import type { UserTransaction } from '../../context';
+import { ValidationError } from '../../errors';
+import { isTimeZone } from '../../time-zones';
+import { lockSenior } from '../tracking/lock';
+import { refreshStatus } from '../tracking/status';
 
-export function readProfile({ db, user }: Call): Promise<User> {
+export function getProfile({ db, user }: UserTransaction): Promise<User> {
   return db
     .selectFrom('users')
     .innerJoin('profiles', 'profiles.userId', 'users.id')
@@ -18,26 +19,33 @@ export function readProfile({ db, user }: Call): Promise<User> {
     .executeTakeFirstOrThrow();
 }
 
-export async function changeProfile(call: Call, change: ProfileChange): Promise<User> {
-  const { id, role } = call.user;
-  if (change.timeZone && !isTimeZone(change.timeZone))
-    throw invalid('timeZone', 'Name a time zone, like Europe/Madrid.');
-  if (change.birthYear && change.birthYear > Number(call.now.slice(0, 4)))
-    throw invalid('birthYear', 'That year has not come yet.');
-  if (change.diagnosisStage && role !== 'senior')
-    throw invalid('diagnosisStage', 'Only seniors have a diagnosis stage.');
-  if (change.org && role !== 'formal') throw invalid('org', 'Only formal caregivers have an organisation.');
-
-  if (role === 'senior') await changeSenior(call, id, () => storeProfile(call, change));
-  else await storeProfile(call, change);
-  return readProfile(call);
+export async function updateProfile(tx: UserTransaction, changes: ProfileChange): Promise<User> {
+  const { db, user } = tx;
+  validateProfileChange(tx, changes);
+  const { displayName, org, timeZone, ...profileFields } = changes;
+  const userFields = { displayName, org, timeZone };
+  if (hasDefinedValue(userFields))
+    await db.updateTable('users').set(userFields).where('id', '=', user.id).execute();
+  if (hasDefinedValue(profileFields))
+    await db.updateTable('profiles').set(profileFields).where('userId', '=', user.id).execute();
+  if (user.role === 'senior') await refreshStatus(tx, await lockSenior(tx, user.id));
+  return getProfile(tx);
 }
 
-async function storeProfile({ db, user }: Call, { displayName, org, timeZone, ...personal }: ProfileChange) {
-  const shown = { displayName, org, timeZone };
-  const hasValues = (fields: object) => Object.values(fields).some((value) => value !== undefined);
-  if (hasValues(shown)) await db.updateTable('users').set(shown).where('id', '=', user.id).execute();
-  if (hasValues(personal))
-    await db.updateTable('profiles').set(personal).where('userId', '=', user.id).execute();
-  return [];
+function validateProfileChange(
+  { user, now }: UserTransaction,
+  { timeZone, birthYear, diagnosisStage, org }: ProfileChange,
+): void {
+  if (timeZone && !isTimeZone(timeZone))
+    throw new ValidationError('timeZone', 'Name a time zone, like Europe/Madrid.');
+  if (birthYear && birthYear > Number(now.slice(0, 4)))
+    throw new ValidationError('birthYear', 'That year has not come yet.');
+  if (diagnosisStage && user.role !== 'senior')
+    throw new ValidationError('diagnosisStage', 'Only seniors have a diagnosis stage.');
+  if (org && user.role !== 'formal')
+    throw new ValidationError('org', 'Only formal caregivers have an organisation.');
+}
+
+function hasDefinedValue(fields: object): boolean {
+  return Object.values(fields).some((value) => value !== undefined);
 }

@@ -1,31 +1,36 @@
 import type { Instant, IsoDate } from '@keenwell/domain/calendar';
-import type { Scope } from '@keenwell/domain/vocabulary';
+import type { Scope } from '@keenwell/domain/enums';
 import { sql } from 'kysely';
-import type { Call } from '../../context';
-import { forbidden } from '../../refusals';
-import { dateAt } from '../../zones';
+import type { UserTransaction } from '../../context';
+import { requireRow } from '../../errors';
+import { getLocalDate } from '../../time-zones';
 
 export interface Senior {
   id: string;
   displayName: string;
   timeZone: string;
   createdAt: Instant;
-  /** In the senior's own zone, whoever is looking. */
+  /** In the senior's time zone, for every viewer. */
   today: IsoDate;
 }
 
+export interface VisibleSenior extends Senior {
+  /** The scopes that the viewer has. */
+  scopes: readonly Scope[];
+}
+
 /**
- * Row security would give an empty list where the caller has no access. This gives the 403.
- * The scope `care` is the senior's and their formal caregivers' alone.
+ * Throws `ForbiddenError` unless the user has `scope`; row-level security alone would return an empty list.
+ * Only the senior and their formal caregivers have the scope `care`.
  */
 export async function requireSenior(
-  { db, now }: Call,
+  { db, now }: UserTransaction,
   seniorId: string,
   scope: Scope | 'care',
-): Promise<Senior> {
+): Promise<VisibleSenior> {
   const { rows } = await sql<
-    Omit<Senior, 'today'>
-  >`select * from app.visible_senior(${seniorId}, ${scope})`.execute(db);
-  if (!rows[0]) throw forbidden();
-  return { ...rows[0], today: dateAt(now, rows[0].timeZone) };
+    Omit<VisibleSenior, 'today'>
+  >`select * from app.find_visible_senior(${seniorId}, ${scope})`.execute(db);
+  const senior = requireRow(rows[0]);
+  return { ...senior, today: getLocalDate(now, senior.timeZone) };
 }

@@ -1,106 +1,125 @@
 import type { Assignment, Grant, GrantInput } from '@keenwell/domain/api/sharing';
-import { SCOPES } from '@keenwell/domain/vocabulary';
-import type { Call } from '../../context';
+import { SCOPES } from '@keenwell/domain/enums';
+import { getReportDueDate } from '@keenwell/domain/tracking/triage';
+import type { Transaction, UserTransaction } from '../../context';
 import type { Link, LinkKind } from '../../database/tables/sharing';
-import { notify, notifyTopic, toUsers } from '../../realtime/notify';
-import { conflict, forbidden, invalid } from '../../refusals';
-import { changeSenior } from '../tracking/changes';
-import { findCodeOwner } from './codes';
+import { ConflictError, requireRow, ValidationError } from '../../errors';
+import { notifyDataChanged, notifyUsers } from '../../realtime/notifications';
+import { type LockedSenior, lockSenior } from '../tracking/lock';
+import { refreshStatus } from '../tracking/status';
+import { findCodeOwner } from './code-lookup';
 
-const CAREGIVER = {
-  assignment: { role: 'formal', otherwise: 'This is not the code of a professional caregiver.' },
-  grant: { role: 'informal', otherwise: 'This is not the code of a family member or friend.' },
+const REQUIRED_ROLES = {
+  assignment: { role: 'formal', errorMessage: 'This is not the code of a professional caregiver.' },
+  grant: { role: 'informal', errorMessage: 'This is not the code of a family member or friend.' },
 } as const;
 
-export async function saveAssignment(call: Call, id: string, inviteCode: string): Promise<Assignment> {
-  return toAssignment(await saveLink(call, 'assignment', id, { inviteCode, scopes: [...SCOPES] }));
-}
-
-export async function saveGrant(call: Call, id: string, input: GrantInput): Promise<Grant> {
-  return toGrant(await saveLink(call, 'grant', id, input));
-}
-
-export const endAssignment = async (call: Call, id: string) =>
-  toAssignment(await endLink(call, 'assignment', id));
-export const endGrant = async (call: Call, id: string) => toGrant(await endLink(call, 'grant', id));
-
-async function saveLink(call: Call, kind: LinkKind, id: string, input: GrantInput): Promise<Link> {
-  await changeSenior(call, call.user.id, async () => {
-    const known = await findLink(call, kind, id);
-    if (!known) {
-      await announce(call, await openLink(call, kind, id, input));
-      return kind === 'assignment' ? [{ kind: 'assigned' }] : 'unchanged';
-    }
-    if (!known.endedAt && known.scopes.join() !== input.scopes.join()) {
-      await call.db.updateTable('links').set({ scopes: input.scopes }).where('id', '=', id).execute();
-      await announce(call, known);
-    }
-    return 'unchanged';
-  });
-  return requireLink(call, kind, id);
-}
-
-async function openLink(
-  call: Call,
-  kind: LinkKind,
+export async function saveAssignment(
+  tx: UserTransaction,
   id: string,
-  { inviteCode, scopes }: GrantInput,
-): Promise<Link> {
-  if (!inviteCode) throw invalid('inviteCode', "Enter the caregiver's code.");
-  const caregiver = await findCodeOwner(call, inviteCode);
-  if (caregiver.role !== CAREGIVER[kind].role)
-    throw invalid('inviteCode', CAREGIVER[kind].otherwise, 'wrong_role');
+  inviteCode: string,
+): Promise<Assignment> {
+  const senior = await lockSenior(tx, tx.user.id);
+  const existing = await findLink(tx, 'assignment', id);
+  if (existing) return toAssignment(existing);
+  const link = await createLink(tx, senior, { id, kind: 'assignment' }, { inviteCode, scopes: [...SCOPES] });
+  await refreshStatus(tx, senior, { kind: 'assigned' });
+  return toAssignment(link);
+}
 
-  const live = await call.db
+export async function saveGrant(tx: UserTransaction, id: string, input: GrantInput): Promise<Grant> {
+  const senior = await lockSenior(tx, tx.user.id);
+  const existing = await findLink(tx, 'grant', id);
+  if (!existing) return toGrant(await createLink(tx, senior, { id, kind: 'grant' }, input));
+  if (existing.endedAt) return toGrant(existing);
+  await tx.db.updateTable('links').set({ scopes: input.scopes }).where('id', '=', id).execute();
+  await notifyAccessChanged(tx, existing);
+  return toGrant({ ...existing, scopes: input.scopes });
+}
+
+export async function endAssignment(tx: UserTransaction, id: string): Promise<Assignment> {
+  const link = requireRow(await findLink(tx, 'assignment', id));
+  // The event is written first, because a caregiver loses write access to the timeline when the link ends.
+  if (!link.endedAt) await refreshStatus(tx, await lockSenior(tx, link.seniorId), { kind: 'unassigned' });
+  return toAssignment(await endLink(tx, link));
+}
+
+export async function endGrant(tx: UserTransaction, id: string): Promise<Grant> {
+  return toGrant(await endLink(tx, requireRow(await findLink(tx, 'grant', id))));
+}
+
+export async function requireNoActiveLink(
+  { db }: UserTransaction,
+  seniorId: string,
+  caregiverId: string,
+): Promise<void> {
+  const activeLink = await db
     .selectFrom('links')
     .select('id')
-    .where('seniorId', '=', call.user.id)
-    .where('caregiverId', '=', caregiver.id)
+    .where('seniorId', '=', seniorId)
+    .where('caregiverId', '=', caregiverId)
     .where('endedAt', 'is', null)
     .executeTakeFirst();
-  if (live) throw conflict('already_linked', 'You already share with this person.', 'inviteCode');
-
-  // The id can only be taken by a link between other people.
-  return call.db
-    .insertInto('links')
-    .values({ id, kind, seniorId: call.user.id, caregiverId: caregiver.id, scopes, createdAt: call.now })
-    .onConflict((taken) => taken.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirstOrThrow(() => forbidden());
+  if (activeLink)
+    throw new ConflictError('already_linked', 'You are already linked with this person.', 'inviteCode');
 }
 
-async function endLink(call: Call, kind: LinkKind, id: string): Promise<Link> {
-  const link = await requireLink(call, kind, id);
-  if (link.endedAt) return link;
-  // The timeline is written first, while a caregiver who is leaving may still write to it.
-  if (kind === 'assignment')
-    await changeSenior(call, link.seniorId, () => Promise.resolve([{ kind: 'unassigned' }]));
-  await call.db.updateTable('links').set({ endedAt: call.now }).where('id', '=', id).execute();
-  await announce(call, link);
-  return { ...link, endedAt: call.now };
+export async function notifyAccessChanged(
+  tx: Transaction,
+  { seniorId, caregiverId }: Pick<Link, 'seniorId' | 'caregiverId'>,
+): Promise<void> {
+  await notifyUsers(tx, [caregiverId], { type: 'access:changed', data: { seniorId } });
+  await notifyDataChanged(tx, seniorId, 'links');
 }
 
-const findLink = ({ db }: Call, kind: LinkKind, id: string) =>
-  db.selectFrom('links').selectAll().where('id', '=', id).where('kind', '=', kind).executeTakeFirst();
+async function createLink(
+  tx: UserTransaction,
+  senior: LockedSenior,
+  { id, kind }: Pick<Link, 'id' | 'kind'>,
+  { inviteCode, scopes }: GrantInput,
+): Promise<Link> {
+  if (!inviteCode) throw new ValidationError('inviteCode', "Enter the caregiver's code.");
+  const caregiver = await findCodeOwner(tx, inviteCode);
+  if (caregiver.role !== REQUIRED_ROLES[kind].role)
+    throw new ValidationError('inviteCode', REQUIRED_ROLES[kind].errorMessage, 'wrong_role');
+  await requireNoActiveLink(tx, senior.id, caregiver.id);
 
-async function requireLink(call: Call, kind: LinkKind, id: string): Promise<Link> {
-  const link = await findLink(call, kind, id);
-  if (!link) throw forbidden();
+  const reportDueOn = kind === 'assignment' ? getReportDueDate(senior.today) : null;
+  const link = {
+    id,
+    kind,
+    seniorId: senior.id,
+    caregiverId: caregiver.id,
+    scopes,
+    reportDueOn,
+    createdAt: tx.now,
+    endedAt: null,
+  };
+  await tx.db.insertInto('links').values(link).execute();
+  await tx.db
+    .deleteFrom('invitations')
+    .where('seniorId', '=', senior.id)
+    .where('caregiverId', '=', caregiver.id)
+    .execute();
+  await notifyAccessChanged(tx, link);
   return link;
 }
 
-async function announce(call: Call, { seniorId, caregiverId }: Link): Promise<void> {
-  await notify(call, toUsers(caregiverId), { type: 'access:changed', data: { seniorId } });
-  await notifyTopic(call, seniorId, 'links');
+async function endLink(tx: UserTransaction, link: Link): Promise<Link> {
+  if (link.endedAt) return link;
+  await tx.db.updateTable('links').set({ endedAt: tx.now }).where('id', '=', link.id).execute();
+  await notifyAccessChanged(tx, link);
+  return { ...link, endedAt: tx.now };
 }
 
-const toAssignment = (link: Link): Assignment => ({
-  ...link,
-  formalId: link.caregiverId,
-  active: !link.endedAt,
-});
-const toGrant = (link: Link): Grant => ({
-  ...link,
-  status: link.endedAt ? 'revoked' : 'active',
-  revokedAt: link.endedAt,
-});
+function findLink({ db }: UserTransaction, kind: LinkKind, id: string): Promise<Link | undefined> {
+  return db.selectFrom('links').selectAll().where('id', '=', id).where('kind', '=', kind).executeTakeFirst();
+}
+
+function toAssignment(link: Link): Assignment {
+  return { ...link, formalId: link.caregiverId, active: !link.endedAt };
+}
+
+function toGrant(link: Link): Grant {
+  return { ...link, status: link.endedAt ? 'revoked' : 'active', revokedAt: link.endedAt };
+}
