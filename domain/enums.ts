@@ -85,3 +85,14 @@ export const RISK_FLAGS = [
   'daily_living_difficulty',
 ] as const;
 export type RiskFlag = (typeof RISK_FLAGS)[number];
+
+export const POST_KINDS = ['guideline', 'tutorial', 'experience'] as const;
+export type PostKind = (typeof POST_KINDS)[number];
+
+export const LISTING_KINDS = ['offer', 'request'] as const;
+
+export const TASK_TYPES = ['companionship', 'shopping', 'transport', 'respite', 'other'] as const;
+export type TaskType = (typeof TASK_TYPES)[number];
+
+export const LISTING_STATUSES = ['open', 'agreed', 'done', 'closed'] as const;
+export type ListingStatus = (typeof LISTING_STATUSES)[number];

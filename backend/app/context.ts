@@ -1,5 +1,6 @@
 import type { Instant } from '@keenwell/domain/calendar';
 import type { Role } from '@keenwell/domain/enums';
+import type { CpuTaskPool } from './cpu-tasks/pool';
 import type { Database, QueryBuilder } from './database/database';
 import type { Gateways } from './gateways/gateways';
 import type { Settings } from './settings';
@@ -9,6 +10,7 @@ export interface Context {
   settings: Settings;
   database: Database;
   gateways: Gateways;
+  cpuTasks: CpuTaskPool;
   /** The only source of the current time. SQL never calls `now()`. */
   getNow: () => Instant;
 }

@@ -1,3 +1,4 @@
+import fastifyStatic from '@fastify/static';
 import websocket from '@fastify/websocket';
 import { LIMITS } from '@keenwell/domain/limits';
 import Fastify, { type FastifyInstance, type FastifyRequest, type LogLevel } from 'fastify';
@@ -60,17 +61,18 @@ export async function buildServer(context: Context, options: ServerOptions): Pro
 
   await registerSecurity(app, options.allowedOrigins ?? []);
   await app.register(websocket, { options: { maxPayload: LIMITS.frameBytes } });
+  await app.register(fastifyStatic, { serve: false, preCompressed: true });
   registerAuthentication(app);
   await registerOpenApi(app);
   for (const registerRoutes of await importDefaultExports<Router>(new URL('./routers/', import.meta.url))) {
     registerRoutes(app.withTypeProvider());
   }
-  if (options.webRoot) await serveWebApp(app, options.webRoot);
+  if (options.webRoot) serveWebApp(app, options.webRoot);
 
   const stopListener = await startListener(context.settings.DATABASE_URL, app.sockets);
   const worker = await startWorker(context, app.log);
   app.addHook('onClose', async () => {
-    await Promise.all([stopListener(), worker.stop()]);
+    await Promise.all([stopListener(), worker.stop(), context.cpuTasks.close()]);
     await context.database.close();
   });
   return app;

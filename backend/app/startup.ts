@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Context } from './context';
+import { createCpuTaskPool } from './cpu-tasks/pool';
 import { openDatabase } from './database/database';
 import { isConnectionError } from './database/pool';
 import { createGateways } from './gateways/gateways';
@@ -14,6 +15,7 @@ export function createContext(settings: Settings): Context {
     settings,
     database: openDatabase(settings.DATABASE_URL),
     gateways: createGateways(settings),
+    cpuTasks: createCpuTaskPool(),
     getNow: () => new Date().toISOString(),
   };
 }

@@ -20,6 +20,8 @@ export interface ServerFrames {
   'access:changed': { seniorId: string };
   'report:new': { id: string };
   'message:new': Message;
+  /** The listing of one of the user's threads has a new status. */
+  'listing:changed': { id: string };
   /** Tells a senior or an informal caregiver to refetch `topic`. */
   'data:changed': { seniorId: string; topic: Topic };
   /** An in-app notice from a push gateway that delivers over the socket. */

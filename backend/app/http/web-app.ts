@@ -1,5 +1,4 @@
 import { extname } from 'node:path';
-import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { PUBLIC } from './router';
 
@@ -7,13 +6,13 @@ import { PUBLIC } from './router';
 const HASHED_PATH = /^(_expo|assets)\//;
 
 /** Serves the exported web app. A path without a file extension is a client-side route, and gets `index.html`. */
-export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
-  await app.register(fastifyStatic, { root, serve: false, preCompressed: true });
+export function serveWebApp(app: FastifyInstance, root: string): void {
   const options = { config: PUBLIC, schema: { hide: true } };
   for (const path of ['/', '/app']) app.get(path, options, (_request, reply) => reply.redirect('/app/'));
   app.get<{ Params: { '*': string } }>('/app/*', options, ({ params: { '*': path } }, reply) =>
     reply.sendFile(
       extname(path) ? path : 'index.html',
+      root,
       HASHED_PATH.test(path) ? { maxAge: '1y', immutable: true } : {},
     ),
   );

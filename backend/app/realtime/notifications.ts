@@ -6,7 +6,7 @@ export const CHANNEL = 'keenwell';
 
 /** Frames that contain a record. NOTIFY carries only its id, and the record is loaded again as each recipient. */
 export type RecordFrameType = 'status:changed' | 'message:new';
-type PlainFrameType = 'access:changed' | 'report:new' | 'data:changed' | 'notice';
+type PlainFrameType = 'access:changed' | 'report:new' | 'data:changed' | 'listing:changed' | 'notice';
 
 export type Notification =
   | { type: RecordFrameType; data: { id: string } }

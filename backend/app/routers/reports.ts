@@ -11,7 +11,6 @@ import {
 } from '@keenwell/domain/api/reports';
 import { ReasonInput } from '@keenwell/domain/api/tests';
 import { type App, createOkResponse, FORMAL_ONLY, SENIOR_ONLY, SENIOR_OR_FORMAL } from '../http/router';
-import { PdfRenderer } from '../pdf/renderer';
 import { markReportRead, sendReport, withdrawReport } from '../services/reports/delivery';
 import { deleteDraft, saveDraft } from '../services/reports/drafts';
 import { getReportOutcomes, proposeDraft } from '../services/reports/proposal';
@@ -19,9 +18,6 @@ import { getReport, listReports } from '../services/reports/queries';
 import { addRecommendationAsGoal } from '../services/reports/recommendations';
 
 export default function registerReportRoutes(app: App) {
-  const pdfRenderer = new PdfRenderer();
-  app.addHook('onClose', () => pdfRenderer.close());
-
   app.get('/seniors/:id/report-draft', {
     config: FORMAL_ONLY,
     schema: {
@@ -63,7 +59,8 @@ export default function registerReportRoutes(app: App) {
     config: SENIOR_OR_FORMAL,
     schema: { summary: 'Get a report as a PDF', params: IdParams, produces: ['application/pdf'] },
     async handler(request, reply) {
-      const pdf = await pdfRenderer.renderReport(await request.callService(getReport, request.params.id));
+      const report = await request.callService(getReport, request.params.id);
+      const pdf = await app.context.cpuTasks.renderReportPdf(report);
       return reply
         .type('application/pdf')
         .header('content-disposition', 'attachment; filename="keenwell-report.pdf"')

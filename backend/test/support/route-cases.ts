@@ -1,4 +1,5 @@
 import { SCOPES } from '@keenwell/domain/enums';
+import { createModerator } from './community-fixtures';
 
 // The default export of each file in routes/ creates its subject's records, and returns one case per route:
 // `'PUT /goals/{id}': { path, body, allowed }`. `path` and `body` form a valid request for the first user in
@@ -19,12 +20,13 @@ const USER_ROLES = {
 export async function createRouteCases(server) {
   const users = {};
   for (const [name, role] of Object.entries(USER_ROLES)) users[name] = await server.createUser(role);
+  users.moderator = await createModerator(server);
   const { senior } = users;
   const fixture = {
     server,
     ...users,
     allUsers: Object.keys(users),
-    listUsersWithRole: (...roles) => Object.keys(users).filter((name) => roles.includes(USER_ROLES[name])),
+    listUsersWithRole: (...roles) => Object.keys(users).filter((name) => roles.includes(users[name].role)),
     assignment: await senior.assignCaregiver(users.formal),
     grant: await senior.grantScopes(users.informal, SCOPES),
     revokedAssignment: await senior.assignCaregiver(users.revokedFormal),

@@ -73,6 +73,7 @@ export async function startTestServer({ webRoot = undefined, settings = {} } = {
       server.app = await buildServer(server.context, { logLevel: process.env.TEST_LOG ?? 'error', webRoot });
       server.url = await server.app.listen({ host: '127.0.0.1', port });
       port = server.app.server.address().port;
+      server.context.settings.PUBLIC_URL = server.url;
     },
     async stop() {
       const closing = server.app.close();

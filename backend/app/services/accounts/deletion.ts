@@ -2,6 +2,7 @@ import { addMinutes } from '@keenwell/domain/calendar';
 import { LIMITS } from '@keenwell/domain/limits';
 import { sql } from 'kysely';
 import { runAsSystem, type Transaction, type UserTransaction } from '../../context';
+import { deleteUserMedia } from '../media/cleanup';
 import { notifyAccessChanged } from '../sharing/links';
 import { endSessions } from './sessions';
 
@@ -19,6 +20,7 @@ export async function deleteAccount({ context, user }: UserTransaction): Promise
     for (const link of links) await notifyAccessChanged(tx, link);
     await endSessions(tx, user.id);
     await db.deleteFrom('reports').where('authorId', '=', user.id).where('status', '=', 'draft').execute();
+    await deleteUserMedia(tx, user.id);
     await db.deleteFrom('users').where('id', '=', user.id).execute();
     await sql`select graphile_worker.remove_job(key) from graphile_worker.jobs where strpos(key, ${user.id}) > 0`.execute(
       db,
