@@ -11,6 +11,11 @@ export function roundToMultiple(value: number, multiple: number): number {
   return Math.round(value / multiple) * multiple;
 }
 
+/** Rounds a mean step count for display: to 100, or to 10 below 1,000. */
+export function roundSteps(steps: number): number {
+  return roundToMultiple(steps, steps < 1000 ? 10 : 100);
+}
+
 const integerFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
 
 /** Rounds `value` and adds thousands separators: `5,900`. */

@@ -6,7 +6,6 @@ import {
   allowBlank,
   createIntegerSchema,
   createTextSchema,
-  instant,
   isoDate,
   responseField,
   uuid,

@@ -1,13 +1,13 @@
 import type { Adherence } from '../../api/goals';
 import type { GoalPeriod } from '../../enums';
 import { formatCount } from '../../goals/format';
-import { roundToMultiple } from '../../numbers';
+import { roundSteps } from '../../numbers';
 
 /** The summary quotes no mean of fewer days than this. */
 export const MIN_DAYS_TO_DESCRIBE = 7;
 
 export function formatApproximateSteps(steps: number): string {
-  return formatCount(roundToMultiple(steps, steps < 1000 ? 10 : 100), 'step');
+  return formatCount(roundSteps(steps), 'step');
 }
 
 /** Rounds to half an hour: "7 hours", "7½ hours". */

@@ -1,0 +1,4 @@
+/** Only the browser needs global styles. */
+export function GlobalStyles() {
+  return null;
+}

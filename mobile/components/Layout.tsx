@@ -1,0 +1,27 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '../theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof spacing | 'none';
+  /** Takes the remaining space of its parent. */
+  isFlexible?: boolean;
+}
+
+export function Column({ gap = 'medium', isFlexible, style, ...props }: Props) {
+  return (
+    <View
+      {...props}
+      style={[{ gap: gap === 'none' ? 0 : spacing[gap] }, isFlexible && styles.flexible, style]}
+    />
+  );
+}
+
+export function Row({ canWrap, style, ...props }: Props & { canWrap?: boolean }) {
+  return <Column {...props} style={[styles.row, canWrap && styles.wrapping, style]} />;
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,47 @@
+import { addDays, addMinutes, type DateRange, type Instant, type IsoDate } from '@keenwell/domain/calendar';
+import { t } from 'i18next';
+import moment from 'moment';
+
+// Each function takes a date, or an instant that it shows in the device's time zone.
+
+const isThisYear = (time: string) => moment(time).isSame(moment(), 'year');
+
+/** "5 Jan", with the year if it is not the current one. */
+export function formatShortDate(time: IsoDate): string {
+  return moment(time).format(isThisYear(time) ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** "5 January", with the year if it is not the current one. */
+export function formatLongDate(time: IsoDate): string {
+  return moment(time).format(isThisYear(time) ? 'D MMMM' : 'D MMMM YYYY');
+}
+
+/** "Tuesday 5 Jan". */
+export function formatWeekdayDate(time: IsoDate): string {
+  return `${moment(time).format('dddd')} ${formatShortDate(time)}`;
+}
+
+/** "Today", "Yesterday" or "Tuesday 5 Jan". */
+export function formatDayName(date: IsoDate, today: IsoDate): string {
+  if (date === today) return t('common.today');
+  return date === addDays(today, -1) ? t('common.yesterday') : formatWeekdayDate(date);
+}
+
+export function formatDateRange({ from, to }: DateRange): string {
+  return from === to
+    ? formatShortDate(from)
+    : t('common.dateRange', { from: formatShortDate(from), to: formatShortDate(to) });
+}
+
+export function formatTime(time: Instant): string {
+  return moment(time).format('HH:mm');
+}
+
+export function formatDateTime(time: Instant): string {
+  return `${formatShortDate(time)}, ${formatTime(time)}`;
+}
+
+/** "2 hours ago". A time within the last minute, or ahead of the device's clock, is "just now". */
+export function formatTimeAgo(time: Instant, now: Instant): string {
+  return time > addMinutes(now, -1) ? t('common.justNow') : moment(time).from(now);
+}

@@ -1,0 +1,2 @@
+export { FormalHome } from './home/Home';
+export { FormalReports } from './Reports';

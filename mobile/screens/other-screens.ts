@@ -1,0 +1,37 @@
+// One lazy chunk. navigation/routes.ts explains why these screens are not split further.
+
+export { About } from './account/About';
+export { ChangeEmail } from './account/ChangeEmail';
+export { ChangePassword, ResetPassword } from './account/ChangePassword';
+export { CodeSignIn } from './account/CodeSignIn';
+export { ConfirmEmail } from './account/ConfirmEmail';
+export { InviteCode } from './account/InviteCode';
+export { EditProfile, ProfileSetup } from './account/Profile';
+export { Settings } from './account/Settings';
+export { Welcome } from './account/Welcome';
+export { Community, CommunityTab } from './community/Community';
+export { Moderation } from './community/Moderation';
+export { PostDetail } from './community/PostDetail';
+export { PostEditor } from './community/PostEditor';
+export { SeniorDetail } from './formal/detail/SeniorDetail';
+export { ProposeGoal } from './formal/ProposeGoal';
+export { FormalReport } from './formal/Report';
+export { ReportEditor } from './formal/report-editor/ReportEditor';
+export { SessionReview } from './formal/SessionReview';
+export { SeniorTimeline } from './formal/timeline/SeniorTimeline';
+export { Updates } from './formal/timeline/Updates';
+export { Chat } from './informal/Chat';
+export { ListingEditor } from './informal/ListingEditor';
+export { Matching } from './informal/Matching';
+export { OwnListings } from './informal/OwnListings';
+export { Threads } from './informal/Threads';
+export { GamePlay } from './senior/games/GamePlay';
+export { GoalEditor } from './senior/goals/GoalEditor';
+export { Goals } from './senior/goals/Goals';
+export { PendingUploads } from './senior/PendingUploads';
+export { SeniorReport } from './senior/reports/Report';
+export { SeniorReports } from './senior/reports/Reports';
+export { AddCaregiver } from './senior/sharing/AddCaregiver';
+export { Sharing } from './senior/sharing/Sharing';
+export { TestRunner } from './senior/tests/TestRunner';
+export { Wearable } from './senior/Wearable';

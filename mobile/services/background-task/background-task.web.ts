@@ -1,0 +1,7 @@
+import type { BackgroundTask } from './types';
+
+/** A closed browser tab runs no code. */
+export const backgroundTask: BackgroundTask = {
+  defineTask: () => undefined,
+  setEnabled: () => Promise.resolve(),
+};
