@@ -5,6 +5,7 @@ import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { exportApp } from './expo-cli';
+import { subsetIconFont } from './icon-font';
 
 /** The toast library adds more icon fonts, which the app never requests. */
 const COMPRESSED_FILES = /\.js$|(Ionicons|Atkinson).*\.ttf$/;
@@ -20,6 +21,8 @@ const [projectDirectory = '', outputDirectory = ''] = process.argv.slice(2);
 console.log(`Building ${projectDirectory} into ${outputDirectory}`);
 await exportApp(projectDirectory, ['--platform', 'web', '--output-dir', resolve(outputDirectory)]);
 const paths = await readdir(outputDirectory, { recursive: true });
+for (const path of paths.filter((path) => /Ionicons.*\.ttf$/.test(path)))
+  await subsetIconFont(join(outputDirectory, path));
 await Promise.all(
   paths
     .filter((path) => COMPRESSED_FILES.test(path))

@@ -2,14 +2,7 @@ import * as z from 'zod';
 import { GOAL_PERIODS, GOAL_STATUSES, GOAL_TYPES } from '../enums';
 import { LIMITS } from '../limits';
 import { DayReadings } from './activity';
-import {
-  allowBlank,
-  createIntegerSchema,
-  createTextSchema,
-  isoDate,
-  responseField,
-  uuid,
-} from './common';
+import { allowBlank, createIntegerSchema, createTextSchema, isoDate, responseField, uuid } from './common';
 
 export const GoalTerms = z.object({
   type: z.enum(GOAL_TYPES, 'Choose a kind of goal.'),

@@ -1,5 +1,5 @@
 import type { ScoredItem } from '../api/tests';
-import animals from './animals.json';
+import animals from './animals.json' with { type: 'json' };
 import { getMatchKey, isTypoOf, splitWords } from './matching';
 
 const MAX_WORDS_PER_NAME = 3;

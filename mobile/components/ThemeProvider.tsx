@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { type ReactNode, useMemo } from 'react';
-import { MD3LightTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { FONT_ASSETS } from '../assets/fonts';
 import { SizesContext } from '../hooks/useSizes';
 import { useAppSelector } from '../store/hooks';
@@ -8,8 +8,8 @@ import { colors, getSizes } from '../theme';
 import { GlobalStyles } from './GlobalStyles';
 
 const paperTheme = {
-  ...MD3LightTheme,
-  colors: { ...MD3LightTheme.colors, primary: colors.action, onSurface: colors.text, error: colors.concern },
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.action, onSurface: colors.text, error: colors.concern },
 };
 
 /** Signed-out screens use the senior sizes. */

@@ -4,16 +4,16 @@ import moment from 'moment';
 
 // Each function takes a date, or an instant that it shows in the device's time zone.
 
-const isThisYear = (time: string) => moment(time).isSame(moment(), 'year');
+const isWithinHalfAYear = (time: string) => Math.abs(moment().diff(time, 'months')) < 6;
 
-/** "5 Jan", with the year if it is not the current one. */
+/** "5 Jan", with the year if `time` is half a year away or more. */
 export function formatShortDate(time: IsoDate): string {
-  return moment(time).format(isThisYear(time) ? 'D MMM' : 'D MMM YYYY');
+  return moment(time).format(isWithinHalfAYear(time) ? 'D\u00a0MMM' : 'D\u00a0MMM YYYY');
 }
 
-/** "5 January", with the year if it is not the current one. */
+/** "5 January", with the year if `time` is half a year away or more. */
 export function formatLongDate(time: IsoDate): string {
-  return moment(time).format(isThisYear(time) ? 'D MMMM' : 'D MMMM YYYY');
+  return moment(time).format(isWithinHalfAYear(time) ? 'D\u00a0MMMM' : 'D\u00a0MMMM YYYY');
 }
 
 /** "Tuesday 5 Jan". */

@@ -8,7 +8,7 @@ import { useAppSelector } from '../store/hooks';
 import { AppNavigationContainer } from './AppNavigationContainer';
 import { createMainLinking, takeRequestedState } from './linking';
 import { EmptyDetailPane, PaneLayout } from './PaneLayout';
-import { useHasTwoPanes } from './panes';
+import { SelectedTabContext, useHasTwoPanes } from './panes';
 import type { StackParams } from './params';
 import { ReportNotice } from './ReportNotice';
 import { listStackScreens, TABS } from './routes';
@@ -49,11 +49,14 @@ function TabNavigator() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={({ state }) =>
+      layout={({ state, children }) => (
+        <SelectedTabContext value={state.routeNames[state.index]}>{children}</SelectedTabContext>
+      )}
+      tabBar={() =>
         !hasTwoPanes && (
           <>
             {role === 'senior' && <ReportNotice />}
-            <TabBar selectedName={state.routeNames[state.index]} />
+            <TabBar />
           </>
         )
       }

@@ -8,7 +8,7 @@ import { Text } from '../components/Text';
 import { Wordmark } from '../components/Wordmark';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { colors, layout } from '../theme';
-import { SidePaneContext, useHasTwoPanes } from './panes';
+import { SelectedTabContext, SidePaneContext, useHasTwoPanes } from './panes';
 import { TABS } from './routes';
 import { TabBar } from './TabBar';
 
@@ -24,8 +24,10 @@ export function PaneLayout({ state, children }: { state: NavigationState; childr
       {hasTwoPanes && (
         <View style={styles.sidePane}>
           <SidePaneContext value={detailRoute?.params ?? {}}>
-            <selectedTab.component />
-            <TabBar selectedName={selectedTab.name} />
+            <SelectedTabContext value={selectedTab.name}>
+              <selectedTab.component />
+              <TabBar />
+            </SelectedTabContext>
           </SidePaneContext>
         </View>
       )}

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,10 +8,12 @@ import { Touchable } from '../components/Touchable';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useContentWidthStyle } from '../hooks/useSizes';
 import { colors, layout, radii } from '../theme';
+import { SelectedTabContext } from './panes';
 import { TABS } from './routes';
 import { useRouter } from './useRouter';
 
-export function TabBar({ selectedName }: { selectedName: string | undefined }) {
+export function TabBar() {
+  const selectedName = use(SelectedTabContext);
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const { openTab } = useRouter();

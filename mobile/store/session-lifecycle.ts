@@ -5,7 +5,7 @@ import { api } from './api';
 import { loadUnsentMessages } from './chat';
 import { loadOutbox } from './outbox/queue';
 import { loadPreferences } from './preferences';
-import { loadPersistedQueries } from './query-persistence';
+import { loadPersistedQueries, subscribeToSeniorQueries } from './query-persistence';
 import { selectUserId, sessionEnded, sessionStarted } from './session';
 import type { AppThunk } from './store';
 import { loadWearableState } from './wearable';
@@ -29,6 +29,7 @@ export function startSession(user: SessionUser, { isPasswordResetOffered = false
       dispatch(loadUnsentMessages(user.id)),
     ]);
     dispatch(sessionStarted({ user, isPasswordResetOffered }));
+    if (user.role === 'senior') dispatch(subscribeToSeniorQueries(user.id));
   };
 }
 

@@ -2,8 +2,8 @@ import { extname } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { PUBLIC } from './router';
 
-/** Scripts and assets have a content hash in their file name. */
-const HASHED_PATH = /^(_expo|assets)\//;
+/** Scripts have a content hash in their file name. The icon font's hash does not cover its subsetting. */
+const HASHED_PATH = /^_expo\//;
 
 /** Serves the exported web app. A path without a file extension is a client-side route, and gets `index.html`. */
 export function serveWebApp(app: FastifyInstance, root: string): void {

@@ -44,6 +44,7 @@ export async function createSeniorWithHistory(
 
   const lastReportDaysAgo = 33 - ((index * 7) % 32);
   const lastTestDaysAgo = index === 0 ? TEST_INTERVAL_DAYS : index + 1;
+  const presentDate = getLocalDate(presentContext.getNow(), DEMO_TIME_ZONE);
   const customGoalIds: string[] = [];
   let lastUploadDate = getLocalDate(getContext(accountAgeDays).getNow(), DEMO_TIME_ZONE);
   let form: string | undefined;
@@ -55,7 +56,7 @@ export async function createSeniorWithHistory(
       daysAgo >= lastDaysAgo && (daysAgo - lastDaysAgo) % intervalDays === 0;
 
     if (daysAgo <= DAILY_UPLOAD_DAYS || (accountAgeDays - daysAgo) % 2 === 0) {
-      await uploadSimulatedDays(context, user, senior, lastUploadDate);
+      await uploadSimulatedDays(context, user, senior, { from: lastUploadDate, presentDate });
       lastUploadDate = date;
     }
     if (isOnSchedule(lastTestDaysAgo, TEST_INTERVAL_DAYS)) {

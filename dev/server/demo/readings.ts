@@ -20,9 +20,14 @@ function getActivityFactor({ scenario }: DemoSenior, daysAgo: number): number | 
   return 1;
 }
 
-function simulateDay(senior: DemoSenior, date: IsoDate, readAt: Instant): UploadedDay | undefined {
+function simulateDay(
+  senior: DemoSenior,
+  date: IsoDate,
+  readAt: Instant,
+  presentDate: IsoDate,
+): UploadedDay | undefined {
   const random = createSeededRandom(Date.parse(date) / 1000 + senior.index);
-  const daysAgo = countDaysBetween(date, getLocalDate(new Date().toISOString(), DEMO_TIME_ZONE));
+  const daysAgo = countDaysBetween(date, presentDate);
   const factor = getActivityFactor(senior, daysAgo);
   if (factor === null || (random() < UNWORN_PROBABILITY && daysAgo > 7)) return undefined;
 
@@ -43,16 +48,16 @@ function simulateDay(senior: DemoSenior, date: IsoDate, readAt: Instant): Upload
   };
 }
 
-/** Uploads the simulated days from `from` until the context's current time. */
+/** Uploads the simulated days from `from` until the context's time. Scenarios are relative to `presentDate`. */
 export async function uploadSimulatedDays(
   context: Context,
   user: AuthenticatedUser,
   senior: DemoSenior,
-  from: IsoDate,
+  { from, presentDate }: Record<'from' | 'presentDate', IsoDate>,
 ): Promise<void> {
   const now = context.getNow();
   const days = listDates({ from, to: getLocalDate(now, DEMO_TIME_ZONE) }).flatMap(
-    (date) => simulateDay(senior, date, now) ?? [],
+    (date) => simulateDay(senior, date, now, presentDate) ?? [],
   );
   await callService(context, user, uploadActivity, days);
 }

@@ -31,6 +31,7 @@ async function syncSenior(
   const user = await getTokenUser(context, tokens);
   const { items, today } = await callService(context, user, listActivity, user.id, {});
   const lastDate = items.at(-1)?.date ?? addDays(today, -30);
-  if (!onlyIfBehind || lastDate < today) await uploadSimulatedDays(context, user, senior, lastDate);
+  if (!onlyIfBehind || lastDate < today)
+    await uploadSimulatedDays(context, user, senior, { from: lastDate, presentDate: today });
   await runAsSystem(context, (tx) => logOut(tx, tokens.refreshToken));
 }

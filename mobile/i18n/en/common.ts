@@ -77,7 +77,7 @@ export const common = {
     More: 'More',
     Settings: 'Settings',
     EditProfile: 'Your profile',
-    ConfirmEmail: 'Confirm your e-mail',
+    ConfirmEmail: 'Confirm your address',
     ChangeEmail: 'Change e-mail',
     ChangePassword: 'Change password',
     About: 'Privacy and about',

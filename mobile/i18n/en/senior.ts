@@ -13,7 +13,7 @@ export const senior = {
     invitations_other: '{{count}} invitations',
     invitationHint: 'A caregiver asks to follow you',
     play: 'Play a game',
-    playHint: 'A few minutes, at your own pace',
+    playHint: 'At your own pace',
     addCaregiverHint: 'You choose who sees what',
   },
   goals: {

@@ -13,7 +13,14 @@ export function MediaView({ media, label }: { media: Media; label: string }) {
   const [uri] = useState(() => apiUrl + media.url.slice(media.url.lastIndexOf('/media/')));
   if (media.kind === 'video') return <Video uri={uri} label={label} />;
   return (
-    <Image source={{ uri }} alt={label} contentFit="contain" cachePolicy="memory" style={styles.media} />
+    <Image
+      source={{ uri }}
+      accessible
+      accessibilityLabel={label}
+      contentFit="contain"
+      cachePolicy="memory"
+      style={styles.media}
+    />
   );
 }
 

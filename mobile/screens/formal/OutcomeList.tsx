@@ -1,4 +1,4 @@
-import type { type RecommendationOutcome, ReportOutcomes } from '@keenwell/domain/api/reports';
+import type { RecommendationOutcome, ReportOutcomes } from '@keenwell/domain/api/reports';
 import { GOAL_METRICS } from '@keenwell/domain/goals/progress';
 import { formatMetricValue } from '@keenwell/domain/reports/figure-text';
 import { formatActivityFrequency } from '@keenwell/domain/reports/targets';

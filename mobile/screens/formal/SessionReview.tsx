@@ -1,4 +1,4 @@
-import type { type ScoredItem, TestSessionDetail } from '@keenwell/domain/api/tests';
+import type { ScoredItem, TestSessionDetail } from '@keenwell/domain/api/tests';
 import type { TestType } from '@keenwell/domain/enums';
 import type { OrientationQuestion } from '@keenwell/domain/tests/orientation';
 import { t } from 'i18next';

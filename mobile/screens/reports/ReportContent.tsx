@@ -1,4 +1,4 @@
-import type { type Recommendation, Report } from '@keenwell/domain/api/reports';
+import type { Recommendation, Report } from '@keenwell/domain/api/reports';
 import type { ActivityKey } from '@keenwell/domain/reports/catalogue';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -8,17 +8,20 @@ import { Column, Row } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Caption, Heading, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useSizes } from '../../hooks/useSizes';
 import { describeProgress, getGoalName } from '../../i18n/goal-text';
 import { useRouter } from '../../navigation/useRouter';
 import { chartColors, layout, spacing } from '../../theme';
 import { useLastSyncText } from './useLastSyncText';
 import { useOwnGoals } from './useSeniorData';
 
+const MIN_RING_WIDTH = 130;
 const RING_COLORS = [chartColors.blue, chartColors.purple, chartColors.orange];
 
 export function TodayCard() {
   const { t } = useTranslation();
   const { openScreen } = useRouter();
+  const { textScale } = useSizes();
   const query = useOwnGoals();
   const activeGoals = query.data?.items.filter(({ status }) => status === 'active') ?? [];
   return (
@@ -34,7 +37,12 @@ export function TodayCard() {
           ) : (
             <Row canWrap gap="small" style={styles.rings}>
               {activeGoals.map((goal, index) => (
-                <Column key={goal.id} accessible gap="none" style={styles.ring}>
+                <Column
+                  key={goal.id}
+                  accessible
+                  gap="none"
+                  style={[styles.ring, { flexBasis: MIN_RING_WIDTH * textScale }]}
+                >
                   <ProgressRing
                     progress={goal.progress ?? 0}
                     color={RING_COLORS[index % RING_COLORS.length]}
@@ -91,7 +99,7 @@ function SyncStatus() {
 
 const styles = StyleSheet.create({
   rings: { alignItems: 'flex-start', rowGap: spacing.gap },
-  ring: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', alignItems: 'center' },
+  ring: { flexGrow: 1, alignItems: 'center' },
   sync: {
     flexDirection: 'row',
     alignItems: 'center',

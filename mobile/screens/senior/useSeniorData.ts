@@ -39,7 +39,7 @@ export function useOwnGoals(): QueryState<Required<GoalList>> {
       })),
     };
   }, [storedList, outbox, today]);
-  return { data: storedList || error ? data : undefined, error, refetch };
+  return { data: storedList || data.items.length > 0 ? data : undefined, error, refetch };
 }
 
 export function useOwnTests(): QueryState<{ sessions: TestSession[]; schedule: TestSchedule[] }> {

@@ -1,4 +1,4 @@
-import type { Badge, type Handling, SeniorOverview } from '@keenwell/domain/api/caseload';
+import type { Badge, Handling, SeniorOverview } from '@keenwell/domain/api/caseload';
 import { getBadgeTriage } from '@keenwell/domain/tracking/triage';
 import { useTranslation } from 'react-i18next';
 import { getAlertAppearance } from '../../../components/appearances';

@@ -12,19 +12,19 @@ import {
 import type { Metric } from '@keenwell/domain/enums';
 import { formatMetricMean, formatMetricValue } from '@keenwell/domain/reports/figure-text';
 import { isLowStepCount } from '@keenwell/domain/tracking/step-alerts';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DATA_STATE_APPEARANCES, METRIC_APPEARANCES } from '../../../components/appearances';
 import { IconButton } from '../../../components/Button';
 import { Card, CardHeader } from '../../../components/Card';
 import { DayChart } from '../../../components/charts/DayChart';
-import { Icon, type IconName } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
 import { Caption, Text } from '../../../components/Text';
 import { formatDateRange, formatDayName } from '../../../i18n/dates';
-import { type ColorName, radii, spacing, tints } from '../../../theme';
+import { colors, radii, spacing, tints } from '../../../theme';
 import { formatSteps } from '../caseload-text';
 
 const TICK_FORMATS: Record<Metric, { tickUnit: number; formatTick: (value: number) => string }> = {
@@ -82,15 +82,17 @@ export function MetricChartCard({ senior, metric, days, range }: Props) {
       <Row canWrap style={styles.legend}>
         {usual !== null && (
           <LegendItem
-            icon="ellipsis-horizontal"
-            color="text"
+            symbol={<View style={styles.usualLine} />}
             label={t('detail.legend.usual', {
               value: metric === 'steps' ? formatSteps(usual) : formatMetricValue(metric, usual),
             })}
           />
         )}
         {reportDates.length > 0 && (
-          <LegendItem icon="caret-down" color="people" label={t('detail.legend.report')} />
+          <LegendItem
+            symbol={<Icon name="caret-down" color="people" size={20} />}
+            label={t('detail.legend.report')}
+          />
         )}
         {pauses.length > 0 && (
           <Pill {...DATA_STATE_APPEARANCES.paused} label={t('dataStates.names.paused')} />
@@ -123,16 +125,17 @@ export function MetricChartCard({ senior, metric, days, range }: Props) {
   );
 }
 
-function LegendItem({ icon, color, label }: { icon: IconName; color: ColorName; label: string }) {
+function LegendItem({ symbol, label }: { symbol: ReactNode; label: string }) {
   return (
     <Row gap="tiny">
-      <Icon name={icon} color={color} size={20} />
+      {symbol}
       <Caption>{label}</Caption>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  usualLine: { width: 22, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.text },
   legend: { rowGap: spacing.tiny },
   dayPicker: { borderRadius: radii.small, backgroundColor: tints.action },
 });

@@ -70,7 +70,7 @@ export function SeniorDetail({ route, navigation }: ScreenProps<'SeniorDetail'>)
               />
             )}
             <ActivitySection senior={senior} />
-            <CardPair first={<TestsCard seniorId={seniorId} />} second={<GamesCard seniorId={seniorId} />} />
+            <CardPair first={<TestsCard senior={senior} />} second={<GamesCard seniorId={seniorId} />} />
             <OutcomesCard senior={senior} />
             <CardPair first={<GoalsCard seniorId={seniorId} />} second={<NotesCard seniorId={seniorId} />} />
             <LinkCard

@@ -1,3 +1,4 @@
+import type { SeniorOverview } from '@keenwell/domain/api/caseload';
 import type { TestSession } from '@keenwell/domain/api/tests';
 import { type Band, TEST_TYPES, type TestType } from '@keenwell/domain/enums';
 import { BAND_THRESHOLDS } from '@keenwell/domain/tests/bands';
@@ -27,11 +28,15 @@ import { SessionPill } from '../SessionPill';
 
 const COLLAPSED_SESSION_COUNT = 2;
 
-export function TestsCard({ seniorId }: { seniorId: string }) {
+export function TestsCard({ senior: { id: seniorId, badges } }: { senior: SeniorOverview }) {
   const { t } = useTranslation();
   const query = resultsApi.useGetTestsQuery(seniorId);
   const [selectedType, setSelectedType] = useState<TestType>();
-  const testType = selectedType ?? query.data?.items[0]?.testType ?? 'recall';
+  const testType =
+    selectedType ??
+    badges.find((badge) => badge.testType)?.testType ??
+    query.data?.items[0]?.testType ??
+    'recall';
   return (
     <Card label={t('titles.Tests')}>
       <CardHeader {...SCOPE_APPEARANCES.tests} title={t('titles.Tests')} />

@@ -1,29 +1,23 @@
 import type { Instant } from '@keenwell/domain/calendar';
-import { useNavigationState } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { SidePaneContext } from '../../../navigation/panes';
+import { SelectedTabContext } from '../../../navigation/panes';
 import { caseloadApi } from '../../../store/endpoints/caseload';
 import { ConnectionPill } from '../ConnectionPill';
 import { EventList } from './EventList';
 
 export function Updates() {
   const { t } = useTranslation();
-  const isInSidePane = use(SidePaneContext) !== null;
+  // A tab stays mounted while another one is selected. The feed must not, or it would mark unseen events as seen.
+  const isSelected = use(SelectedTabContext) === 'Updates';
   return (
     <Page>
       <ScreenHeader isTab title={t('titles.Updates')} actions={<ConnectionPill />} />
-      {isInSidePane ? <UpdateFeed /> : <FocusedUpdateFeed />}
+      {isSelected && <UpdateFeed />}
     </Page>
   );
-}
-
-/** A tab stays mounted while another one is selected. The feed must not, or it would mark unseen events as seen. */
-function FocusedUpdateFeed() {
-  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'Updates');
-  return isSelected ? <UpdateFeed /> : null;
 }
 
 function UpdateFeed() {

@@ -1,4 +1,4 @@
-import type { Goal, type GoalRecords } from '@keenwell/domain/api/goals';
+import type { Goal, GoalRecords } from '@keenwell/domain/api/goals';
 import { isDateInRange } from '@keenwell/domain/calendar';
 import { formatFrequency } from '@keenwell/domain/goals/format';
 import { getGoalPeriodRange } from '@keenwell/domain/goals/progress';
