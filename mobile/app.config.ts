@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 // Expo evaluates this file without its imports being transpiled, so these repeat `band` and `pageTop` of theme.ts.
 const BRAND_COLOR = '#1A4A8A';
@@ -95,4 +96,16 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** The plugins of expo-notifications and expo-task-manager enable remote push and background fetch, which are unused. */
+function removeUnusedCapabilities(appConfig: ExpoConfig): ExpoConfig {
+  const configWithoutPush = withEntitlementsPlist(appConfig, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+  return withInfoPlist(configWithoutPush, (mod) => {
+    mod.modResults.UIBackgroundModes = ['processing'];
+    return mod;
+  });
+}
+
+export default removeUnusedCapabilities(config);

@@ -18,6 +18,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/*.test.{ts,tsx}', `<rootDir>/test/${platform}/*.test.ts`],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`],
   })),
 };

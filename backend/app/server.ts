@@ -70,9 +70,14 @@ export async function buildServer(context: Context, options: ServerOptions): Pro
   if (options.webRoot) serveWebApp(app, options.webRoot);
 
   const stopListener = await startListener(context.settings.DATABASE_URL, app.sockets);
-  const worker = await startWorker(context, app.log);
+  const stopWorker = await startWorker(context, app.log);
+  // Otherwise the connection of a request in progress stays open afterwards, and delays the shutdown.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
   app.addHook('onClose', async () => {
-    await Promise.all([stopListener(), worker.stop(), context.cpuTasks.close()]);
+    await Promise.all([stopListener(), stopWorker(), context.cpuTasks.close()]);
     await context.database.close();
   });
   return app;

@@ -4,6 +4,7 @@ import { matchesWord } from '../tests/matching';
 import { listOrientationOptions } from '../tests/orientation';
 import { buildTestSchedule } from '../tests/schedule';
 import { scoreItems, scoreSession } from '../tests/scoring';
+import { advanceFluencyTimer, holdFluencyTimer, INITIAL_FLUENCY_TIMER } from '../tests/timing';
 import { TODAY } from './support';
 
 test.each([
@@ -49,6 +50,16 @@ describe('fluency', () => {
     ['hippo rhino octopus walrus', 4],
   ])('%j counts as %i', (answer, expected) => {
     expect(countAnimals(answer)).toBe(expected);
+  });
+
+  test('a keystroke holds the timer for five seconds', () => {
+    expect(advanceFluencyTimer(holdFluencyTimer(INITIAL_FLUENCY_TIMER), 6000).remainingMs).toBe(59_000);
+  });
+
+  test('the timer ends after seven minutes of continuous typing', () => {
+    let timer = INITIAL_FLUENCY_TIMER;
+    while (timer.remainingMs > 0) timer = advanceFluencyTimer(holdFluencyTimer(timer), 1000);
+    expect(timer.totalMs).toBe(420_000);
   });
 
   test('the score is capped at 12 and the full count is kept', () => {

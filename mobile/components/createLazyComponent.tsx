@@ -20,7 +20,11 @@ export function createLazyComponent<Props extends object>(
       if (loaded || hasFailed) return;
       loadComponent().then(
         (Component) => setLoaded((cached = { Component })),
-        () => setHasFailed(true),
+        (error: Error) => {
+          setHasFailed(true);
+          // Any other error is a defect in the chunk, which must not pass silently as a network failure.
+          if (error.name !== 'AsyncRequireError') throw error;
+        },
       );
     }, [loaded, hasFailed]);
 
