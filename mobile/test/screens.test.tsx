@@ -1,4 +1,11 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 import { BackHandler, Linking } from 'react-native';
 import { App } from '../App';
@@ -9,17 +16,17 @@ jest.useFakeTimers();
 configure({ asyncUtilTimeout: 5000 });
 
 const pressControl = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
+  fireEventAsync.press((await screen.findAllByRole(role, { name }))[0]);
 const expectText = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 
 async function renderApp(role) {
   const responses = buildApiResponses(role);
   mockApi(({ path }) => responses[path] ?? { items: [] });
-  render(<App {...await launchSignedInApp(role, role)} />);
+  await renderAsync(<App {...await launchSignedInApp(role, role)} />);
 }
 
 test('Welcome renders while signed out', async () => {
-  render(<App {...createApp()} />);
+  await renderAsync(<App {...createApp()} />);
   await expectText('E-mail me a code');
 });
 

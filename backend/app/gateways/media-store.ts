@@ -1,14 +1,13 @@
-import { createWriteStream, mkdirSync } from 'node:fs';
-import { opendir, rm, stat } from 'node:fs/promises';
+import { mkdirSync } from 'node:fs';
+import { opendir, rm, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import type { Instant } from '@keenwell/domain/calendar';
 
 export interface MediaStore {
   /** Absolute path. Every server process must see the same files in it. */
   directory: string;
   getPath(fileName: string): string;
-  /** Resolves once the content is flushed to disk. */
+  /** Writes each chunk before it requests the next. Resolves once the content is flushed to disk. */
   writeFile(fileName: string, chunks: AsyncIterable<Uint8Array>): Promise<void>;
   /** Does nothing if the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
@@ -22,7 +21,7 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
   return {
     directory,
     getPath,
-    writeFile: (fileName, chunks) => pipeline(chunks, createWriteStream(getPath(fileName), { flush: true })),
+    writeFile: (fileName, chunks) => writeFile(getPath(fileName), chunks, { flush: true }),
     deleteFile: (fileName) => rm(getPath(fileName), { force: true }),
     async *listFilesOlderThan(time) {
       for await (const entry of await opendir(directory)) {

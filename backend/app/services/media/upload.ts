@@ -74,20 +74,26 @@ function createTooLargeError(): HttpError {
 }
 
 /** Leaves `body` open on failure, because destroying it would reset the connection before the error response. */
-async function* limitSize(body: Readable): AsyncIterable<Uint8Array> {
+async function* readChunks(body: Readable): AsyncIterable<Uint8Array> {
   let byteCount = 0;
   for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Uint8Array>) {
     byteCount += chunk.length;
     if (byteCount > LIMITS.mediaBytes) throw createTooLargeError();
     yield chunk;
+    releaseChunk(chunk);
   }
+}
+
+/** Frees the memory of a written chunk now. The garbage collector lets about 64 MB of buffers accumulate first. */
+function releaseChunk({ buffer, byteLength }: Uint8Array): void {
+  if (buffer instanceof ArrayBuffer && buffer.byteLength === byteLength) buffer.transfer(0);
 }
 
 async function storeFile(context: Context, body: Readable) {
   const { mediaStore } = context.gateways;
   const uploadName = randomUUID() + PARTIAL_UPLOAD_SUFFIX;
   try {
-    await mediaStore.writeFile(uploadName, limitSize(body));
+    await mediaStore.writeFile(uploadName, readChunks(body));
     return await convertFile(context, mediaStore.getPath(uploadName));
   } finally {
     await mediaStore.deleteFile(uploadName);

@@ -1,0 +1,2 @@
+// Browsers need no polyfill.
+export {};
