@@ -74,9 +74,11 @@ async function waitForStableLayout(page) {
 async function saveScreenshot(page, viewport, fileName) {
   const hiddenHeight = await page.evaluate(() =>
     Math.max(
-      ...[...document.querySelectorAll('div:not([aria-hidden="true"] *)')].map(
-        (element) => element.scrollHeight - element.clientHeight,
-      ),
+      ...[
+        ...(document.querySelector('[role="dialog"]') ?? document).querySelectorAll(
+          'div:not([aria-hidden="true"] *)',
+        ),
+      ].map((element) => element.scrollHeight - element.clientHeight),
     ),
   );
   await page.setViewportSize({ ...viewport, height: Math.min(5000, viewport.height + hiddenHeight) });

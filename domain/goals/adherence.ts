@@ -59,6 +59,10 @@ export function calculateAdherence(goal: StoredGoal, input: AdherenceInput, rang
   return adherence;
 }
 
+export function isMostlyMet({ metCount, periodCount }: Adherence): boolean {
+  return metCount >= periodCount / 2;
+}
+
 function listPeriods({ period }: StoredGoal, range: DateRange): DateRange[] {
   return listDates(range)
     .filter((date) => period === 'daily' || date === range.from || getWeekdayIndex(date) === 0)

@@ -8,8 +8,10 @@ import { Text } from './Text';
 
 export function ValueRow({ label, value }: { label: string; value: string }) {
   return (
-    <Row canWrap accessible style={styles.row}>
-      <Text color="secondary">{label}</Text>
+    <Row accessible>
+      <Text color="secondary" style={styles.label}>
+        {label}
+      </Text>
       <Text isBold>{value}</Text>
     </Row>
   );
@@ -32,4 +34,4 @@ export function DayValues({ day }: { day: DayReadings }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'space-between', rowGap: 0 } });
+const styles = StyleSheet.create({ label: { flex: 1, minWidth: '35%' } });

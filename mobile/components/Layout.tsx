@@ -8,10 +8,11 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'medium', isFlexible, style, ...props }: Props) {
+  const gapSize = gap === 'none' ? 0 : spacing[gap];
   return (
     <View
       {...props}
-      style={[{ gap: gap === 'none' ? 0 : spacing[gap] }, isFlexible && styles.flexible, style]}
+      style={[{ rowGap: gapSize, columnGap: gapSize }, isFlexible && styles.flexible, style]}
     />
   );
 }

@@ -94,7 +94,7 @@ export const SCREENS = {
     ['updates', 'updates', 'New readings'],
     ['reports-due', 'reports', 'Report due since'],
     ['reports-sent', 'reports', 'Sent on', pressRadio('Sent')],
-    ['editor', 'seniors/{seniorId}/report', 'This period'],
+    ['editor', 'seniors/{seniorId}/report', 'Game rounds'],
     ['catalogue', 'seniors/{seniorId}/report', 'Brisk movement', pressButtons('Add from the catalogue')],
     ['preview', 'seniors/{longNameSeniorId}/report', 'This is what', pressButtons('Preview')],
     ['report', 'reports/{reportId}', 'Withdraw'],

@@ -1,6 +1,7 @@
 import { compareMetric } from '../../activity/summary';
 import type { RecommendationOutcome, ReportFigures } from '../../api/reports';
 import type { RiskFlag } from '../../enums';
+import { isMostlyMet } from '../../goals/adherence';
 import { formatCount } from '../../goals/format';
 import { LOW_STEPS_PER_DAY } from '../flag-suggestions';
 import {
@@ -37,7 +38,8 @@ function describeFollowedAdvice({
 }: RecommendationOutcome): string | undefined {
   if (tapCount) return `You followed up on “${title}” from your last report. Thank you.`;
   if (!goal || !adherence?.metCount) return undefined;
-  return `You took up “${title}” from your last report, and reached your goal <b>${formatAdherence(adherence, goal.period)}</b>.`;
+  const encouragement = isMostlyMet(adherence) ? 'Well done.' : 'That is a start.';
+  return `You took up “${title}” from your last report, and reached your goal <b>${formatAdherence(adherence, goal.period)}</b>. ${encouragement}`;
 }
 
 function describeSteps({ metrics: { steps } }: ReportFigures): string | undefined {

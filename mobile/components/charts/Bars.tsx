@@ -3,7 +3,7 @@ import { chartColors, colors } from '../../theme';
 
 const MAX_BAR_WIDTH = 36;
 const MIN_BAR_HEIGHT = 2;
-const GAP_DOT_SIZE = 3;
+const GAP_DOT_SIZE = 4;
 
 interface Props {
   /** A `null` is drawn as a dot on the baseline. */

@@ -78,7 +78,7 @@ export const common = {
     Settings: 'Settings',
     EditProfile: 'Your profile',
     ConfirmEmail: 'Confirm your address',
-    ChangeEmail: 'Change e-mail',
+    ChangeEmail: 'Your e-mail',
     ChangePassword: 'Change password',
     About: 'Privacy and about',
     InviteCode: 'Add a senior',

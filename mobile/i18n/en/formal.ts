@@ -164,6 +164,7 @@ export const formal = {
     test_requested: '{{actor}} asked for the {{test}} test.',
     test_set_aside: '{{actor}} set the {{test}} test aside: {{reason}}',
     test_restored: '{{actor}} counted the {{test}} test again.',
+    roundsPlayed: '{{total}} game rounds were played.',
     round_played: 'Played {{game}}: {{score}} points at level {{level}}.',
     goal: {
       added: 'Added a goal: {{goal}}.',

@@ -88,7 +88,7 @@ export function CaseloadHeader({ rows, filter, onFilterChange, searchText, onSea
 const styles = StyleSheet.create({
   titleRow: { minHeight: layout.minTarget, marginBottom: -spacing.small },
   title: { justifyContent: 'space-between' },
-  filters: { gap: 6 },
+  filters: { rowGap: 6, columnGap: 6 },
   filter: {
     flexGrow: 1,
     minHeight: layout.minTarget,

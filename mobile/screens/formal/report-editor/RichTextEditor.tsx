@@ -18,6 +18,20 @@ interface Format {
   remove: (editor: Squire) => void;
 }
 
+function ListSymbol({ markersPath }: { markersPath: string }) {
+  return (
+    <svg aria-hidden viewBox="0 0 24 24">
+      <path
+        d={`M10 7h12M10 17h12${markersPath}`}
+        fill="none"
+        stroke="currentColor"
+        strokeWidth={1.8}
+        strokeLinecap="round"
+      />
+    </svg>
+  );
+}
+
 const FORMATS: Format[] = [
   {
     name: 'bold',
@@ -36,14 +50,14 @@ const FORMATS: Format[] = [
   {
     name: 'bullets',
     tag: 'UL',
-    symbol: '• –',
+    symbol: <ListSymbol markersPath="M4 7h.5M4 17h.5" />,
     apply: (editor) => editor.makeUnorderedList(),
     remove: (editor) => editor.removeList(),
   },
   {
     name: 'numbers',
     tag: 'OL',
-    symbol: '1. –',
+    symbol: <ListSymbol markersPath="M3 5l1.5-1v6M2.5 15c1-2 4-1 3 1l-3 4h3.5" />,
     apply: (editor) => editor.makeOrderedList(),
     remove: (editor) => editor.removeList(),
   },
@@ -120,6 +134,7 @@ const CSS = `
     background: ${tints.action}; color: ${colors.action}; font: inherit; cursor: pointer;
   }
   .rich-text button[aria-pressed='true'] { background: ${colors.action}; color: ${colors.inverse}; }
+  .rich-text svg { width: 28px; vertical-align: middle; }
   .rich-text .content {
     min-height: 160px; padding: ${spacing.tiny}px ${spacing.medium}px; overflow-wrap: anywhere;
     border: 2px solid ${colors.outline}; border-radius: ${radii.small}px;

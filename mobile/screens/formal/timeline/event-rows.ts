@@ -2,37 +2,69 @@ import type { TimelineEvent } from '@keenwell/domain/api/timeline';
 import type { Instant, IsoDate } from '@keenwell/domain/calendar';
 import { calculateSum } from '@keenwell/domain/numbers';
 import { t } from 'i18next';
+import { SCOPE_APPEARANCES } from '../../../components/appearances';
 import { toLocalDate } from '../../../services/clock';
 import { describeEvent, type EventDescription, SYNC_APPEARANCE } from './event-text';
 
-export interface EventRow extends EventDescription {
+/** A day with this many game rounds or more shows them as one row, so that they do not bury its alerts. */
+const MIN_ROUNDS_TO_MERGE = 4;
+
+interface RowContent extends EventDescription {
+  /** Undefined for a row that merges events of several seniors. */
+  event: TimelineEvent | undefined;
+}
+
+export interface EventRow extends RowContent {
   id: string;
   occurredAt: Instant;
-  /** Undefined for the row that merges the syncs of several seniors. */
-  event: TimelineEvent | undefined;
   /** Set on the first row of each day. */
   dayHeading: IsoDate | undefined;
 }
 
-/** Converts `events`, sorted newest first, to rows. Each day's sync events become one row. */
+/** Converts `events`, sorted newest first, to rows. Each day's routine events are merged. */
 export function buildEventRows(events: readonly TimelineEvent[]): EventRow[] {
-  const datedEvents = events.map((event) => ({ event, date: toLocalDate(event.occurredAt) }));
-  return [...new Set(datedEvents.map(({ date }) => date))].flatMap((date) => {
-    const dayEvents = datedEvents.filter((dated) => dated.date === date).map(({ event }) => event);
-    const syncEvents = dayEvents.filter(({ payload }) => payload.kind === 'synced');
-    return dayEvents
-      .filter((event) => event.payload.kind !== 'synced' || event === syncEvents[0])
-      .map((event, index) => ({
-        id: event.id,
-        occurredAt: event.occurredAt,
-        dayHeading: index === 0 ? date : undefined,
-        ...(event === syncEvents[0] ? mergeSyncEvents(syncEvents) : { ...describeEvent(event), event }),
-      }));
-  });
+  const dates = events.map(({ occurredAt }) => toLocalDate(occurredAt));
+  return [...new Set(dates)].flatMap((date) =>
+    buildDayRows(
+      date,
+      events.filter((_, index) => dates[index] === date),
+    ),
+  );
 }
 
-function mergeSyncEvents(events: readonly TimelineEvent[]) {
-  const seniorCount = new Set(events.map(({ seniorId }) => seniorId)).size;
+function buildDayRows(date: IsoDate, events: readonly TimelineEvent[]): EventRow[] {
+  const syncs = events.filter(({ payload }) => payload.kind === 'synced');
+  const rounds = events.filter(({ payload }) => payload.kind === 'round_played');
+  const mergedRounds = rounds.length >= MIN_ROUNDS_TO_MERGE ? rounds : [];
+  const hiddenEvents = new Set([...syncs.slice(1), ...mergedRounds.slice(1)]);
+
+  function buildContent(event: TimelineEvent): RowContent {
+    if (event === syncs[0]) return mergeSyncs(syncs);
+    if (event === mergedRounds[0])
+      return {
+        ...SCOPE_APPEARANCES.games,
+        text: t('events.roundsPlayed', { total: rounds.length }),
+        event: countSeniors(rounds) > 1 ? undefined : event,
+      };
+    return { ...describeEvent(event), event };
+  }
+
+  return events
+    .filter((event) => !hiddenEvents.has(event))
+    .map((event, index) => ({
+      ...buildContent(event),
+      id: event.id,
+      occurredAt: event.occurredAt,
+      dayHeading: index === 0 ? date : undefined,
+    }));
+}
+
+function countSeniors(events: readonly TimelineEvent[]): number {
+  return new Set(events.map(({ seniorId }) => seniorId)).size;
+}
+
+function mergeSyncs(events: readonly TimelineEvent[]): RowContent {
+  const seniorCount = countSeniors(events);
   if (seniorCount > 1)
     return { ...SYNC_APPEARANCE, text: t('events.seniorsSynced', { total: seniorCount }), event: undefined };
   const count = calculateSum(

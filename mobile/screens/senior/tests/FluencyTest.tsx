@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/charts/ProgressBar';
 import { TextField } from '../../../components/forms/TextField';
+import { ScrollContent } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useInterval } from '../../../hooks/useInterval';
 import { Prompt } from '../Prompt';
@@ -42,7 +43,7 @@ export function FluencyTest({ answers, onAnswersChange, onFinish }: TestProps) {
   }
 
   return (
-    <>
+    <ScrollContent>
       <Prompt
         progress={t('tests.secondsLeft', { count: Math.ceil(timer.remainingMs / 1000) })}
         text={t('tests.fluency.instruction')}
@@ -60,6 +61,6 @@ export function FluencyTest({ answers, onAnswersChange, onFinish }: TestProps) {
       <Button icon="add" label={t('common.add')} onPress={addAnswer} />
       {answers.length > 0 && <Text>{answers.join(', ')}</Text>}
       <Button variant="secondary" label={t('tests.fluency.finish')} onPress={() => onFinish(allAnswers)} />
-    </>
+    </ScrollContent>
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/forms/TextField';
+import { ScrollContent } from '../../../components/Screen';
 import { Caption } from '../../../components/Text';
 import { Prompt } from '../Prompt';
 import { DistractionPhase, MatchingPhase, StudyPhase } from './RecallLearning';
@@ -12,16 +13,14 @@ import type { TestProps } from './types';
 export function RecallTest({ form, ...props }: TestProps) {
   const [phase, setPhase] = useState<'study' | 'matching' | 'distraction' | 'questions'>('study');
   const items = listRecallItems(form);
-  switch (phase) {
-    case 'study':
-      return <StudyPhase items={items} onDone={() => setPhase('matching')} />;
-    case 'matching':
-      return <MatchingPhase items={items} onDone={() => setPhase('distraction')} />;
-    case 'distraction':
-      return <DistractionPhase onDone={() => setPhase('questions')} />;
-    case 'questions':
-      return <QuestionPhase items={items} {...props} />;
-  }
+  return (
+    <ScrollContent scrollResetKey={`${phase} ${props.answers.length}`}>
+      {phase === 'study' && <StudyPhase items={items} onDone={() => setPhase('matching')} />}
+      {phase === 'matching' && <MatchingPhase items={items} onDone={() => setPhase('distraction')} />}
+      {phase === 'distraction' && <DistractionPhase onDone={() => setPhase('questions')} />}
+      {phase === 'questions' && <QuestionPhase items={items} {...props} />}
+    </ScrollContent>
+  );
 }
 
 function QuestionPhase({

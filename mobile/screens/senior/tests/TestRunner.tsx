@@ -13,7 +13,8 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { LeaveGuard } from '../../../components/LeaveGuard';
 import { Pill } from '../../../components/Pill';
-import { Screen } from '../../../components/Screen';
+import { Page, ScrollContent } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Caption, Text } from '../../../components/Text';
 import { useAction } from '../../../hooks/useAction';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
@@ -86,23 +87,24 @@ export function TestRunner({ route, navigation }: ScreenProps<'TestRunner'>) {
   const isRunning = attempt && !result && !completion.isRunning && !completion.error;
 
   return (
-    <Screen
-      title={t(`tests.titles.${testType}`)}
-      scrollResetKey={[attempt?.id, result?.band, testType === 'fluency' || answers.length].join()}
-    >
-      {!attempt && (
-        <Card>
-          <Text>{t(`tests.introductions.${testType}`)}</Text>
-          <Text>{t('tests.advice')}</Text>
-          <Button label={t('common.start')} isBusy={!query.data} onPress={startAttempt} />
-        </Card>
-      )}
-      {isRunning && (
+    <Page>
+      <ScreenHeader title={t(`tests.titles.${testType}`)} />
+      {isRunning ? (
         <Test form={attempt.form} answers={answers} onAnswersChange={setAnswers} onFinish={completion.run} />
-      )}
-      <ErrorBanner error={completion.error} onRetry={() => completion.run(answers)} />
-      {attempt && result && (
-        <ResultCard sessionId={attempt.id} result={result} onClose={() => navigation.goBack()} />
+      ) : (
+        <ScrollContent>
+          {!attempt && (
+            <Card>
+              <Text>{t(`tests.introductions.${testType}`)}</Text>
+              <Text>{t('tests.advice')}</Text>
+              <Button label={t('common.start')} isBusy={!query.data} onPress={startAttempt} />
+            </Card>
+          )}
+          <ErrorBanner error={completion.error} onRetry={() => completion.run(answers)} />
+          {attempt && result && (
+            <ResultCard sessionId={attempt.id} result={result} onClose={() => navigation.goBack()} />
+          )}
+        </ScrollContent>
       )}
       <LeaveGuard
         isActive={attempt !== undefined && !result}
@@ -110,7 +112,7 @@ export function TestRunner({ route, navigation }: ScreenProps<'TestRunner'>) {
         message={t('tests.leaveMessage')}
         onLeave={() => saveSession('abandoned', answers)}
       />
-    </Screen>
+    </Page>
   );
 }
 
