@@ -33,10 +33,8 @@ export const GAMES = ['pairs', 'sequence', 'recall'] as const;
 export type Game = (typeof GAMES)[number];
 
 export const ALERT_KINDS = ['no_sync', 'low_steps', 'no_steps', 'test_concern'] as const;
-export type AlertKind = (typeof ALERT_KINDS)[number];
 
 export const SEVERITIES = ['watch', 'concern'] as const;
-export type Severity = (typeof SEVERITIES)[number];
 
 export const HANDLING_OUTCOMES = [
   'spoke',
@@ -46,7 +44,6 @@ export const HANDLING_OUTCOMES = [
   'device_problem',
   'no_action',
 ] as const;
-export type HandlingOutcome = (typeof HANDLING_OUTCOMES)[number];
 
 export const PAUSE_REASONS = ['hospital', 'away'] as const;
 
@@ -63,7 +60,6 @@ export type DataState = (typeof DATA_STATES)[number];
 
 /** Caseload sort groups, most urgent first. */
 export const TRIAGE_GROUPS = ['concern', 'watch', 'follow_up', 'report_due', 'rest'] as const;
-export type TriageGroup = (typeof TRIAGE_GROUPS)[number];
 
 export const RISK_FLAGS = [
   'low_activity',

@@ -77,7 +77,8 @@ export async function buildServer(context: Context, options: ServerOptions): Pro
     done();
   });
   app.addHook('onClose', async () => {
-    await Promise.all([stopListener(), stopWorker(), context.cpuTasks.close()]);
+    context.cpuTasks.close();
+    await Promise.all([stopListener(), stopWorker()]);
     await context.database.close();
   });
   return app;

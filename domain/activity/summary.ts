@@ -28,7 +28,7 @@ export function fillRestDays(days: readonly DayReadings[], hasActiveMinutes: boo
 }
 
 /** Returns the values of `metric` in `range`, skipping absent ones. */
-export function listMetricValues(days: readonly DayReadings[], metric: Metric, range: DateRange): number[] {
+function listMetricValues(days: readonly DayReadings[], metric: Metric, range: DateRange): number[] {
   return days
     .filter((day) => isDateInRange(day.date, range))
     .map((day) => day[metric])

@@ -1,6 +1,8 @@
 import type { GoalTerms } from '../api/goals';
 import { formatInteger, formatMinutes } from '../numbers';
 
+const REPETITION_WORDS: Record<number, string> = { 1: 'Once', 2: 'Twice' };
+
 export function formatCount(count: number, singularNoun: string): string {
   return `${formatInteger(count)} ${singularNoun}${Math.round(count) === 1 ? '' : 's'}`;
 }
@@ -18,6 +20,6 @@ export function formatFrequency({ type, target, period }: GoalTerms): string {
     case 'game_sessions':
       return `${formatCount(target, 'round')} ${perPeriod}`;
     case 'custom':
-      return `${target === 1 ? 'Once' : formatCount(target, 'time')} ${perPeriod}`;
+      return `${REPETITION_WORDS[target] ?? formatCount(target, 'time')} ${perPeriod}`;
   }
 }

@@ -4,7 +4,7 @@ import type { RiskFlag } from '../enums';
 import { getGoalStatus, type StoredGoal } from '../goals/lifecycle';
 import { normalizeText } from '../normalization';
 import { ACTIVITY_KEYS, type ActivityKey, CATALOGUE } from './catalogue';
-import { getActivityGoal, type PersonalMeans } from './targets';
+import { getActivityGoal, type PersonalMeans, STEP_INCREASE_CEILING } from './targets';
 
 const MIN_SUGGESTIONS = 2;
 const MAX_SUGGESTIONS = 3;
@@ -37,6 +37,8 @@ export interface SuggestionInput {
   means: PersonalMeans;
   /** Whether a `low_steps` alert is still active. */
   isDeclining: boolean;
+  /** Whether `means` covers enough days to raise a target from. */
+  hasReliableMeans: boolean;
   goals: readonly StoredGoal[];
   previousOutcomes: readonly RecommendationOutcome[];
   today: IsoDate;
@@ -79,8 +81,10 @@ function isSuitable(key: ActivityKey, input: SuggestionInput): boolean {
   );
   if (wasDeclined || isAlreadyAGoal(key, input)) return false;
   if (key === 'back_on_your_feet') return input.isDeclining;
-  if (key === 'daily_walk') return !input.isDeclining && input.means.steps !== null;
-  if (key === 'brisk_movement') return !input.isDeclining && input.means.activeMinutes !== null;
+  const { steps, activeMinutes } = input.means;
+  const canRaiseTarget = !input.isDeclining && input.hasReliableMeans;
+  if (key === 'daily_walk') return canRaiseTarget && steps !== null && steps < STEP_INCREASE_CEILING;
+  if (key === 'brisk_movement') return canRaiseTarget && activeMinutes !== null;
   return true;
 }
 

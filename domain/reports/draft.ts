@@ -7,6 +7,7 @@ import { CATALOGUE } from './catalogue';
 import { calculateFigures } from './figures';
 import { suggestFlags } from './flag-suggestions';
 import type { SeniorHistory } from './history';
+import { MIN_DAYS_TO_DESCRIBE } from './summary/phrases';
 import { writeSummary } from './summary/summary';
 import { formatActivityFrequency, getActivityGoal, getPersonalMeans } from './targets';
 
@@ -37,6 +38,7 @@ export function prepareDraft(
     flags,
     means,
     isDeclining: activeDecline !== undefined,
+    hasReliableMeans: figures.metrics.steps.current.daysCovered >= MIN_DAYS_TO_DESCRIBE,
     goals,
     previousOutcomes: outcomes.items,
     today,

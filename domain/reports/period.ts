@@ -1,4 +1,5 @@
 import { addDays, type DateRange, getEarlier, getLater, type IsoDate } from '../calendar';
+import type { SeniorHistory } from './history';
 
 const FIRST_PERIOD_DAYS = 30;
 const MAX_DEFAULT_PERIOD_DAYS = 365;
@@ -14,6 +15,12 @@ export function getDefaultPeriod(
     from: getEarlier(today, getLater(firstUncoveredDate, addDays(today, -MAX_DEFAULT_PERIOD_DAYS))),
     to: today,
   };
+}
+
+/** Removes the days before the senior's sign-up and first reading, which would otherwise count as gaps. */
+export function trimPeriodToHistory(period: DateRange, { signedUpOn, days }: SeniorHistory): DateRange {
+  const firstDate = getEarlier(signedUpOn, days[0]?.date ?? signedUpOn);
+  return { from: getEarlier(period.to, getLater(period.from, firstDate)), to: period.to };
 }
 
 /** Today's readings are partial, so means cover finished days only. The result may be an empty range. */

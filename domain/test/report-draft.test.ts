@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ReportInput } from '../api/reports';
+import { addDays } from '../calendar';
 import { prepareDraft } from '../reports/draft';
-import { getDefaultPeriod } from '../reports/period';
+import { getDefaultPeriod, trimPeriodToHistory } from '../reports/period';
 import { getActivityGoal } from '../reports/targets';
 import { buildDays, repeatValue, TODAY } from './support';
 
@@ -64,7 +65,36 @@ test.each([
 test('a summary of three days of data says so and quotes no mean', () => {
   const { summary } = buildDraft({ days: buildDays([9000, 9000, 9000]) });
   expect(summary).toContain('only 3 of 30 days');
-  expect(summary).not.toContain('9,000 steps a day</b>');
+  expect(summary).not.toContain('9,000');
+});
+
+test.each([
+  [repeatValue(5000, 7), true],
+  [repeatValue(5000, 6), false],
+  [repeatValue(7000, 7), false],
+])('a daily walk is suggested only from a week of data below 7,000 steps (%#)', (steps, expected) => {
+  const { recommendations } = buildDraft({ days: buildDays(steps) });
+  expect(recommendations.some(({ activityKey }) => activityKey === 'daily_walk')).toBe(expected);
+});
+
+test.each([
+  [null, true],
+  [TODAY, false],
+])('the summary mentions a stopped watch only while its alert is active (%#)', (resolvedOn, expected) => {
+  const { summary } = buildDraft({
+    alerts: [{ kind: 'no_sync', severity: 'watch', startedOn: TODAY, resolvedOn }],
+  });
+  expect(summary.includes('Your watch has sent no steps lately')).toBe(expected);
+});
+
+test.each([
+  ['sign-up', { signedUpOn: addDays(TODAY, -3), days: [] }, -3],
+  ['the first reading', { signedUpOn: TODAY, days: buildDays(repeatValue(5000, 10)) }, -10],
+  ['30 days ago', { signedUpOn: addDays(TODAY, -90), days: buildDays([5000]) }, -30],
+])('the period of a first report starts at %s', (_name, history, expectedOffset) => {
+  expect(trimPeriodToHistory(getDefaultPeriod(undefined, TODAY), history).from).toBe(
+    addDays(TODAY, expectedOffset),
+  );
 });
 
 test('markup in a name is escaped in the summary', () => {

@@ -38,7 +38,7 @@ interface FallbackProps {
   onRetry: () => void;
 }
 
-export function LoadingFallback({ hasFailed, onRetry }: FallbackProps) {
+function LoadingFallback({ hasFailed, onRetry }: FallbackProps) {
   return hasFailed ? <ErrorBanner error={new NetworkError()} onRetry={onRetry} /> : <Spinner />;
 }
 

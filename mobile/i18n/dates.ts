@@ -4,6 +4,13 @@ import moment from 'moment';
 
 // Each function takes a date, or an instant that it shows in the device's time zone.
 
+// Alerts count whole days, so 6½ days must read "6 days ago" beside them.
+moment.relativeTimeRounding(Math.floor);
+moment.relativeTimeThreshold('m', 60);
+moment.relativeTimeThreshold('h', 24);
+moment.relativeTimeThreshold('d', 31);
+moment.relativeTimeThreshold('M', 12);
+
 const isWithinHalfAYear = (time: string) => Math.abs(moment().diff(time, 'months')) < 6;
 
 /** "5 Jan", with the year if `time` is half a year away or more. */

@@ -11,7 +11,7 @@ const TASK_TIMEOUT_MS = 60_000;
 export interface CpuTaskPool {
   renderReportPdf(report: Report): Promise<Buffer>;
   convertImage(conversion: ImageConversion): Promise<void>;
-  close(): Promise<void>;
+  close(): void;
 }
 
 export function createCpuTaskPool(): CpuTaskPool {
@@ -28,8 +28,9 @@ export function createCpuTaskPool(): CpuTaskPool {
     async convertImage(conversion) {
       await pool.exec('convertImage', [conversion]).timeout(TASK_TIMEOUT_MS);
     },
-    async close() {
-      await pool.terminate();
+    close() {
+      // Not awaited: the promise never settles if a worker has already exited, as it has after Ctrl-C.
+      void pool.terminate();
     },
   };
 }

@@ -1,8 +1,15 @@
+import { spawnSync } from 'node:child_process';
 import { getDatabaseName, runAdminStatement } from '@keenwell/dev-server/databases';
 import { startMailCatcher } from '@keenwell/dev-server/mail-catcher';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createAssignedSenior, DECLINING_STEPS, saveRound, uploadSteps } from '../support/fixtures';
+import {
+  createAssignedSenior,
+  DECLINING_STEPS,
+  saveRound,
+  sendReport,
+  uploadSteps,
+} from '../support/fixtures';
 import { createDeployment, startProductionServer } from '../support/process';
 import { waitUntil } from '../support/wait';
 
@@ -79,6 +86,20 @@ test('jobs run again after a database outage that interrupted one', async () => 
   expect(
     await waitUntil('the mail', () => mailCatcher.messages.find(({ to }) => to === email)),
   ).toMatchObject({ subject: 'Your Keenwell code' });
+});
+
+test('SIGINT ends a server whose PDF worker has already exited', async () => {
+  const server = await startProductionServer(await createDeployment());
+  const { senior, formal } = await createAssignedSenior(server);
+  const report = await sendReport(formal, senior);
+  await senior.get(`/reports/${report.id}/pdf`);
+
+  const childFilter = ['-P', String(server.child.pid)];
+  spawnSync('pkill', childFilter);
+  await waitUntil('the worker to exit', () => spawnSync('pgrep', childFilter).status === 1);
+
+  server.child.kill('SIGINT');
+  await expect.poll(() => server.child.exitCode, { timeout: 15_000 }).toBe(0);
 });
 
 test('SIGTERM finishes the requests in progress', async () => {

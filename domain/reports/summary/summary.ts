@@ -32,13 +32,22 @@ export function writeSummary({
     seniorName ? `Dear ${escapeHtml(seniorName)},` : '',
     successes.length > 0 ? successes.join(' ') : 'Thank you for sharing how you are getting on.',
     describeConcerns(figures, flags).join(' '),
-    describeDataCoverage(figures),
+    `${describeDataCoverage(figures)} ${describeWatchProblem(figures)}`.trim(),
     nextStep ? describeNextStep(nextStep) : 'Please keep going with your goals.',
   ];
   return paragraphs
     .filter((text) => text !== '')
     .map((text) => `<p>${text}</p>`)
     .join('');
+}
+
+function describeWatchProblem({ alerts }: ReportFigures): string {
+  const hasStopped = alerts.some(
+    ({ kind, resolvedOn }) => (kind === 'no_sync' || kind === 'no_steps') && resolvedOn === null,
+  );
+  return hasStopped
+    ? 'Your watch has sent no steps lately. Please check that it is charged and on your wrist.'
+    : '';
 }
 
 function describeDataCoverage({ metrics }: ReportFigures): string {
@@ -53,7 +62,10 @@ function describeDataCoverage({ metrics }: ReportFigures): string {
   return '';
 }
 
-function describeNextStep({ title, frequency, activityKey }: RecommendedActivity): string {
-  const howOften = isOneOffActivity(activityKey) ? '' : `, ${frequency.toLowerCase()}`;
-  return `One next step that may help: <b>${title}</b>${howOften}.`;
+function describeNextStep({ title, frequency, goal, activityKey }: RecommendedActivity): string {
+  const introduction = `One next step that may help: <b>${title}</b>`;
+  if (isOneOffActivity(activityKey)) return `${introduction}.`;
+  return goal?.type === 'custom'
+    ? `${introduction}, ${frequency.toLowerCase()}.`
+    : `${introduction}. Aim for ${frequency}.`;
 }

@@ -33,7 +33,7 @@ export const getSdkStatus = async () => healthConnect.sdkStatus;
 export const initialize = async () => (healthConnect.isInitialized = true);
 export const getGrantedPermissions = async () =>
   healthConnect.grantedTypes.map((recordType) => ({ accessType: 'read', recordType }));
-export const requestPermission = getGrantedPermissions;
+export const requestPermission = () => getGrantedPermissions();
 
 /** Prorates records that extend beyond a bucket, and returns 0 for an empty one. */
 export async function aggregateGroupByPeriod({ recordType, timeRangeFilter }) {

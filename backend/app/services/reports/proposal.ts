@@ -3,7 +3,7 @@ import type { ReportDraft, ReportDraftQuery, ReportOutcomes } from '@keenwell/do
 import { addDays, getEarlier, type IsoDate } from '@keenwell/domain/calendar';
 import { prepareDraft } from '@keenwell/domain/reports/draft';
 import { calculateOutcome, MEAN_BEFORE_DAYS } from '@keenwell/domain/reports/outcomes';
-import { getDefaultPeriod } from '@keenwell/domain/reports/period';
+import { getDefaultPeriod, trimPeriodToHistory } from '@keenwell/domain/reports/period';
 import type { UserTransaction } from '../../context';
 import { requireSenior, type Senior } from '../sharing/access';
 import { getHistoryStart, loadHistory } from './history';
@@ -16,11 +16,11 @@ export async function proposeDraft(
   { from, to }: ReportDraftQuery,
 ): Promise<ReportDraft> {
   const senior = await requireSenior(tx, seniorId, 'care');
-  const period =
-    from && to
-      ? { from, to }
-      : getDefaultPeriod(await findLatestReport(tx, senior, tx.user.id), senior.today);
-  const { history, outcomes } = await loadHistoryWithOutcomes(tx, senior, getHistoryStart(period));
+  const requestedPeriod = from && to ? { from, to } : undefined;
+  const loadedPeriod =
+    requestedPeriod ?? getDefaultPeriod(await findLatestReport(tx, senior, tx.user.id), senior.today);
+  const { history, outcomes } = await loadHistoryWithOutcomes(tx, senior, getHistoryStart(loadedPeriod));
+  const period = requestedPeriod ?? trimPeriodToHistory(loadedPeriod, history);
   return prepareDraft({ senior, period, history, outcomes }, randomUUID);
 }
 
