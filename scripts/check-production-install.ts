@@ -11,6 +11,7 @@ import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { DEV_SETTINGS } from '@keenwell/dev-server/context';
 import { dropDatabase, ensureDatabase, getDatabaseUrl } from '@keenwell/dev-server/databases';
+import { startMailCatcher } from '@keenwell/dev-server/mail-catcher';
 
 const PRODUCT_PATHS = [
   '.npmrc',
@@ -33,6 +34,7 @@ async function readServerUrl(output: Readable): Promise<string> {
 }
 
 async function checkServerStarts(directory: string, databaseUrl: string): Promise<void> {
+  const mailCatcher = await startMailCatcher();
   const server = spawn('npm', ['start'], {
     cwd: directory,
     env: {
@@ -41,6 +43,7 @@ async function checkServerStarts(directory: string, databaseUrl: string): Promis
       DATABASE_URL: databaseUrl,
       MEDIA_DIR: join(directory, 'media'),
       PORT: '0',
+      SMTP_URL: mailCatcher.url,
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -52,6 +55,7 @@ async function checkServerStarts(directory: string, databaseUrl: string): Promis
   } finally {
     server.kill();
     await exit;
+    await mailCatcher.stop();
   }
 }
 
