@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { ApiClient } from '@keenwell/backend/test/support/client';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '@keenwell/dev-server/demo/accounts';
-import { seedDemoData } from '@keenwell/dev-server/demo/seed';
 import { expectText } from './support/actions';
 import { expect, test as journeyTest } from './support/fixtures';
 import { listViolations } from './support/layout-audit';
 import { SCREENS } from './support/screens';
 
 /** Set this variable to also save a screenshot of every screen in every layout. */
-const { SCREENSHOT_DIRECTORY } = process.env;
+const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 
 const PHONE_VIEWPORTS = [
   { width: 390, height: 844 },
@@ -24,7 +23,7 @@ const CAREGIVERS = ['newFormal', 'formal', 'moderator', 'informal'];
 const test = journeyTest.extend({
   demoIds: [
     async ({ server }, provide) => {
-      await seedDemoData(server.context);
+      await server.seedDemoData();
       const [ids] = await server.query(`
         with senior as (select user_id as id from credentials where email = '${DEMO_LOGINS.senior}')
         select (table senior) as "seniorId",

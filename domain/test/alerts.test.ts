@@ -139,3 +139,9 @@ test.each([
     hasAlertWorsened({ severity: 'concern', figures: previous }, { severity: 'concern', figures: current }),
   ).toBe(expected);
 });
+
+test('the evaluation that resolves a steps alert already reports the current usual', () => {
+  const { alerts } = evaluateSteps([...USUAL_MONTH, ...repeatValue(2000, 7)]);
+  const status = evaluateSteps(repeatValue(5000, 37), { activeAlerts: alerts });
+  expect(status).toMatchObject({ alerts: [], usualSteps: 5000 });
+});

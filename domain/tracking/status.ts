@@ -26,8 +26,14 @@ export function evaluateStatus(input: TrackingInput, createId: () => string): Tr
   const { today, lastDataAt } = input;
   const currentPause = input.pauses.find((pause) => isDateInRange(today, pause));
   const usual = getUsualSteps(input);
+  const lowSteps = evaluateLowSteps(input, usual);
+  const otherActiveAlerts = input.activeAlerts.filter(({ kind }) => kind !== 'low_steps');
+  // When a `low_steps` alert resolves, the usual that it started with no longer applies.
+  if (!lowSteps && otherActiveAlerts.length < input.activeAlerts.length)
+    return evaluateStatus({ ...input, activeAlerts: otherActiveAlerts }, createId);
+
   const conditions = [
-    evaluateLowSteps(input, usual),
+    lowSteps,
     ...evaluateTestConcerns(input.sessions),
     evaluateNoSync(input) ?? evaluateNoSteps(input, usual),
   ];

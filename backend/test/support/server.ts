@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDevContext } from '@keenwell/dev-server/context';
 import { dropDatabase, ensureDatabase, getDatabaseUrl } from '@keenwell/dev-server/databases';
+import { seedDemoData } from '@keenwell/dev-server/demo/seed';
 import { startMailCatcher } from '@keenwell/dev-server/mail-catcher';
 import { sql } from 'kysely';
 import { runAsUser } from '../../app/context';
@@ -21,6 +22,11 @@ export async function startTestServer({ webRoot = undefined, settings = {} } = {
   await ensureDatabase(DATABASE_URL);
   let clockOffsetMs = 0;
   let port = 0;
+
+  const createContext = () => ({
+    ...createDevContext({ DATABASE_URL, MEDIA_DIR, SMTP_URL: mailCatcher.url, ...settings }),
+    getNow: server.getNow,
+  });
 
   const server = {
     url: '',
@@ -66,10 +72,7 @@ export async function startTestServer({ webRoot = undefined, settings = {} } = {
 
     /** After `stop`, this restarts the server on the same port and database. */
     async start() {
-      server.context = {
-        ...createDevContext({ DATABASE_URL, MEDIA_DIR, SMTP_URL: mailCatcher.url, ...settings }),
-        getNow: server.getNow,
-      };
+      server.context = createContext();
       server.app = await buildServer(server.context, { logLevel: process.env.TEST_LOG ?? 'error', webRoot });
       server.url = await server.app.listen({ host: '127.0.0.1', port });
       port = server.app.server.address().port;
@@ -79,6 +82,14 @@ export async function startTestServer({ webRoot = undefined, settings = {} } = {
       const closing = server.app.close();
       server.app.server.closeAllConnections();
       await closing;
+    },
+    /** Stops the server meanwhile, because its cron job would evaluate the seniors' incomplete histories. */
+    async seedDemoData() {
+      await server.stop();
+      const context = createContext();
+      await seedDemoData(context);
+      await context.database.close();
+      await server.start();
     },
     async dispose() {
       await server.stop();

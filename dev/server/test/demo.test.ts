@@ -2,10 +2,9 @@ import { ApiClient } from '@keenwell/backend/test/support/client';
 import { startSuiteServer } from '@keenwell/backend/test/support/suite';
 import { expect, test } from 'vitest';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/accounts';
-import { seedDemoData } from '../demo/seed';
 
 const server = await startSuiteServer();
-await seedDemoData(server.context);
+await server.seedDemoData();
 const nurse = new ApiClient(
   server,
   await server.anonymous.post('/auth/login', { email: DEMO_LOGINS.formal, password: DEMO_PASSWORD }),
