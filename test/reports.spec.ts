@@ -6,6 +6,7 @@ import {
   uploadSteps,
 } from '@keenwell/backend/test/support/fixtures';
 import { PASSWORD } from '@keenwell/backend/test/support/users';
+import { addDays } from '@keenwell/domain/calendar';
 import {
   blockApi,
   expectNoText,
@@ -15,6 +16,7 @@ import {
   getDialog,
   getField,
   getGroup,
+  pressAndConfirm,
   pressButton,
   selectRadio,
   signIn,
@@ -128,6 +130,13 @@ test('invalid input gets a message beside its field, and the draft stays', async
   await expectText(page, 'The period cannot end before it starts.');
   await expectText(page, 'Write a summary before you send the report.');
   await expect(getField(activity, 'Number of times')).toHaveValue('2');
+});
+
+test('"Prepare again" writes the summary for a changed period', async ({ openApp, server }) => {
+  const { page, senior } = await openEmptyEditor(server, openApp);
+  await fillField(page, 'First day', addDays(senior.today, -20));
+  await pressAndConfirm(page, 'Prepare again');
+  await expect(getEditor(page)).toContainText('I have no step counts for this period');
 });
 
 test('activities can be added, edited, reordered and removed', async ({ openApp, server }) => {

@@ -9,6 +9,7 @@ import {
 } from '@keenwell/backend/test/support/fixtures';
 import { addDays } from '@keenwell/domain/calendar';
 import {
+  blockApi,
   expectNoText,
   expectText,
   fillField,
@@ -118,6 +119,14 @@ test('the connection mark shows Offline without a network, and Live when it retu
   await expectText(page, /^Offline$/);
   await page.context().setOffline(false);
   await expectText(page, /^Live$/);
+});
+
+test('the connection mark is not Live after the caseload failed to load', async ({ openApp, server }) => {
+  const page = await openApp(await server.createUser('formal'));
+  await expectText(page, /^Live$/);
+  await blockApi(page);
+  await page.reload();
+  await expectText(page, /^Offline$/);
 });
 
 test("a tap on the chart shows that day's value, and a gap has none", async ({ openApp, server }) => {

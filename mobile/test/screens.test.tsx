@@ -87,6 +87,14 @@ describe('for a formal caregiver', () => {
     await pressControl('Write report');
     await expectText('A daily walk');
   });
+
+  test('the summary reaches the WebView through a call, not through its unescaped initial props', async () => {
+    await pressControl('Write report');
+    await expectText('A daily walk');
+    const { props } = screen.UNSAFE_getByType('RichTextEditor');
+    expect(await props.loadHtml()).toContain('Dear ');
+    expect(JSON.stringify(props)).not.toContain('Dear ');
+  });
 });
 
 describe('for an informal caregiver', () => {

@@ -113,11 +113,13 @@ export function CheckboxGroup<Value extends string>({
 const styles = StyleSheet.create({
   choice: {
     flexGrow: 1,
+    // In a wrapping row, short options form two even columns.
+    minWidth: '47%',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: spacing.medium,
+    gap: spacing.small,
+    paddingHorizontal: 10,
     paddingVertical: spacing.small,
     borderWidth: 2,
     borderColor: colors.track,

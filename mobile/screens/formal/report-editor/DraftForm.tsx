@@ -89,11 +89,7 @@ export function DraftForm({ draft, seniorName }: { draft: EditableDraft; seniorN
           <OutcomeList outcomes={proposalQuery.data.outcomes} />
         </Card>
       )}
-      <SummaryField
-        key={`${baseValues.periodStart} ${baseValues.periodEnd}`}
-        control={control}
-        initialHtml={baseValues.summary}
-      />
+      <SummaryField key={`${baseValues.periodStart} ${baseValues.periodEnd}`} control={control} />
       <PeriodCard control={control}>
         {proposal && (from !== baseValues.periodStart || to !== baseValues.periodEnd) && (
           <Banner tone="watch" message={t('editor.periodChanged')}>

@@ -64,37 +64,45 @@ const FORMATS: Format[] = [
 ];
 
 interface Props {
-  /** Read once. The editor owns its content afterwards, so that a re-render never moves the caret. */
-  initialHtml: string;
+  /**
+   * Called once per load, so that a re-render never moves the caret and a reloaded WebView gets the current text.
+   * User text must not be a prop: react-native-webview puts the initial props in a template literal, unescaped.
+   */
+  loadHtml: () => Promise<string>;
   fontSize: number;
   labels: Record<Format['name'] | 'summary', string>;
   onChange: (html: string) => void;
   dom?: DOMProps;
 }
 
-export default function RichTextEditor({ initialHtml, fontSize, labels, onChange }: Props) {
+export default function RichTextEditor({ loadHtml, fontSize, labels, onChange }: Props) {
   useFonts(FONT_ASSETS);
   const contentRef = useRef<HTMLDivElement>(null);
   const editorRef = useRef<Squire>(null);
   const [activeTags, setActiveTags] = useState<string[]>([]);
-  const getInitialHtml = useEffectEvent(() => initialHtml);
+  const [initialHtml, setInitialHtml] = useState<string>();
+  const requestHtml = useEffectEvent(loadHtml);
   const reportChange = useEffectEvent(onChange);
 
   useEffect(() => {
-    if (!contentRef.current) return;
+    void requestHtml().then(setInitialHtml);
+  }, []);
+
+  useEffect(() => {
+    if (!contentRef.current || initialHtml === undefined) return;
     const editor = new Squire(contentRef.current, {
       blockTag: 'P',
       addLinks: false,
       sanitizeToDOMFragment: sanitizeHtml,
     });
-    editor.setHTML(getInitialHtml());
+    editor.setHTML(initialHtml);
     editor.addEventListener('input', () => reportChange(editor.getHTML()));
     editor.addEventListener('pathChange', () =>
       setActiveTags(FORMATS.map(({ tag }) => tag).filter((tag) => editor.hasFormat(tag))),
     );
     editorRef.current = editor;
     return () => editor.destroy();
-  }, []);
+  }, [initialHtml]);
 
   function toggleFormat({ tag, apply, remove }: Format) {
     const editor = editorRef.current;
@@ -127,7 +135,7 @@ export default function RichTextEditor({ initialHtml, fontSize, labels, onChange
 
 const CSS = `
   .rich-text { width: 100%; color: ${colors.text}; font-family: '${fonts.regular}', sans-serif; line-height: 1.35; }
-  .rich-text b { font-family: '${fonts.bold}', sans-serif; font-weight: normal; }
+  .rich-text b { font-family: '${fonts.bold}', sans-serif; font-synthesis-weight: none; }
   .rich-text .toolbar { display: flex; flex-wrap: wrap; gap: ${spacing.small}px; margin-bottom: ${spacing.small}px; }
   .rich-text button {
     min-width: ${layout.minTarget}px; min-height: ${layout.minTarget}px; border: 0; border-radius: ${radii.small}px;

@@ -8,7 +8,7 @@ import { useSizes } from '../../../hooks/useSizes';
 import RichTextEditor from './RichTextEditor';
 import type { DraftControl } from './types';
 
-export function SummaryField({ control, initialHtml }: { control: DraftControl; initialHtml: string }) {
+export function SummaryField({ control }: { control: DraftControl }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'summary' });
   const fontSize = useSizes().font.body * useWindowDimensions().fontScale;
@@ -16,7 +16,7 @@ export function SummaryField({ control, initialHtml }: { control: DraftControl; 
     <Card>
       <Heading>{t('editor.labels.summary')}</Heading>
       <RichTextEditor
-        initialHtml={initialHtml}
+        loadHtml={() => Promise.resolve(field.value)}
         fontSize={fontSize}
         labels={t('editor.labels', { returnObjects: true })}
         onChange={field.onChange}
