@@ -151,6 +151,16 @@ test("a colleague's note appears live", async ({ openApp, server }) => {
   await expectText(colleaguePage, '<b>Key</b> is next door');
 });
 
+test('Escape asks before it discards a typed note', async ({ openApp, server }) => {
+  const { senior, formal } = await createAssignedSenior(server);
+  const page = await openApp(formal, `seniors/${senior.id}`);
+  await pressButton(page, 'Add a note');
+  await fillField(page, 'Note', 'Half a thought');
+  await page.keyboard.press('Escape');
+  await pressButton(page, 'Stay');
+  await expect(getField(page, 'Note')).toHaveValue('Half a thought');
+});
+
 test('setting a session aside removes its badge', async ({ openApp, server }) => {
   const { senior, formal } = await createAssignedSenior(server);
   await saveRecallSession(senior, 4);

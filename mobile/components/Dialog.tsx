@@ -78,6 +78,24 @@ export function ConfirmDialog({
   );
 }
 
+/** Asks before unsaved input is discarded. */
+export function LeaveDialog({
+  title,
+  message,
+  ...dialog
+}: Pick<ConfirmProps, 'onClose' | 'onConfirm'> & { title?: string; message?: string }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      {...dialog}
+      title={title ?? t('common.leave.title')}
+      message={message ?? t('common.leave.message')}
+      confirmLabel={t('common.leave.confirm')}
+      cancelLabel={t('common.leave.cancel')}
+    />
+  );
+}
+
 type ButtonProps = Omit<ComponentProps<typeof Button>, 'onPress'>;
 
 /** A button that opens the dialog that `renderDialog` returns. */

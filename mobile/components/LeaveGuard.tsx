@@ -1,7 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from './Dialog';
+import { LeaveDialog } from './Dialog';
 
 interface Props {
   isActive: boolean;
@@ -13,17 +12,14 @@ interface Props {
 
 /** Asks before the screen is closed by the back button, Android's Back or the iOS swipe gesture. */
 export function LeaveGuard({ isActive, title, message, onLeave }: Props) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      title={title ?? t('common.leave.title')}
-      message={message ?? t('common.leave.message')}
-      confirmLabel={t('common.leave.confirm')}
-      cancelLabel={t('common.leave.cancel')}
+    <LeaveDialog
+      title={title}
+      message={message}
       onClose={() => setBlockedAction(undefined)}
       onConfirm={async () => {
         await onLeave?.();

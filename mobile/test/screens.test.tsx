@@ -58,6 +58,15 @@ describe('for a senior', () => {
     await expectText('17 May 2099');
   });
 
+  test('the open date picker keeps its handlers when the form renders again', async () => {
+    await pressControl('Goals', 'tab');
+    await pressControl('Add a goal');
+    await pressControl(/^End date/);
+    const { onValueChange, onDismiss } = screen.UNSAFE_getByType('DateTimePicker').props;
+    await pressControl(/Sleep/, 'radio');
+    expect(screen.UNSAFE_getByType('DateTimePicker').props).toMatchObject({ onValueChange, onDismiss });
+  });
+
   test('the hardware Back button asks before leaving a test', async () => {
     const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
     await renderApp('senior');

@@ -1,13 +1,13 @@
 // Connects the kit's inputs to react-hook-form.
 
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isPermanentError } from '../../services/http';
 import { ErrorBanner } from '../Banner';
 import { Button, ButtonRow } from '../Button';
-import { Dialog } from '../Dialog';
+import { Dialog, LeaveDialog } from '../Dialog';
 import type { IconName } from '../Icon';
 import { Row } from '../Layout';
 import { RadioGroup, type RadioGroupProps } from './Choice';
@@ -96,6 +96,7 @@ export function FormRadioGroup<Values extends FieldValues, Output, Value extends
 interface Submission {
   submit: () => void;
   isSubmitting: boolean;
+  hasUnsavedChanges: boolean;
   error: unknown;
 }
 
@@ -109,21 +110,25 @@ export function SubmitButton({ form, label, icon }: { form: Submission; label: s
   );
 }
 
+/** Android's Back and the Escape key ask before they discard changes. Cancel does not. */
 export function FormDialog({
   form,
+  title,
   submitLabel,
+  onClose,
   children,
-  ...dialog
 }: ComponentProps<typeof Dialog> & { form: Submission; submitLabel: string }) {
   const { t } = useTranslation();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   return (
-    <Dialog {...dialog}>
+    <Dialog title={title} onClose={form.hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose}>
       {children}
       <ErrorBanner error={form.error} />
       <ButtonRow>
-        <Button variant="quiet" label={t('common.cancel')} onPress={dialog.onClose} />
+        <Button variant="quiet" label={t('common.cancel')} onPress={onClose} />
         <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
       </ButtonRow>
+      {isConfirmingClose && <LeaveDialog onClose={() => setIsConfirmingClose(false)} onConfirm={onClose} />}
     </Dialog>
   );
 }

@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { formatLongDate } from '../../../i18n/dates';
@@ -15,6 +15,15 @@ export function DateField({ value, onChange, ...field }: DateFieldProps) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const displayedValue = value ? formatLongDate(value) : t('common.chooseDate');
+  // On Android, a new handler resets the open picker to `value`, so a live update must not create one.
+  const closePicker = useCallback(() => setIsPickerOpen(false), []);
+  const selectDate = useCallback(
+    (_event: unknown, date: Date) => {
+      setIsPickerOpen(false);
+      onChange(toLocalDate(date));
+    },
+    [onChange],
+  );
   return (
     <Field {...field}>
       <Touchable
@@ -30,11 +39,8 @@ export function DateField({ value, onChange, ...field }: DateFieldProps) {
           mode="date"
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
           value={moment(value || getToday()).toDate()}
-          onDismiss={() => setIsPickerOpen(false)}
-          onValueChange={(_event, date) => {
-            setIsPickerOpen(false);
-            onChange(toLocalDate(date));
-          }}
+          onDismiss={closePicker}
+          onValueChange={selectDate}
         />
       )}
     </Field>
