@@ -35,7 +35,7 @@ test('from registration to a suggested goal, in the production build', async ({ 
     const code = await getText(nursePage, /^[A-Z0-9]{4} [A-Z0-9]{4}$/).innerText();
 
     await registerAccount(seniorPage, /^Senior/, ' Edith@Example.com', 'Edith Clarke');
-    await fillField(seniorPage, 'Year of birth', '1945');
+    await fillField(seniorPage, 'Year of birth (optional)', '1945');
     await selectRadio(seniorPage, 'I have no concerns');
     await pressButton(seniorPage, 'Continue');
     await pressButton(seniorPage, /^Add a caregiver/);

@@ -4,7 +4,7 @@ import type { RiskFlag } from '../enums';
 import { getGoalStatus, type StoredGoal } from '../goals/lifecycle';
 import { normalizeText } from '../normalization';
 import { ACTIVITY_KEYS, type ActivityKey, CATALOGUE } from './catalogue';
-import { getActivityGoal, type PersonalMeans, STEP_INCREASE_CEILING } from './targets';
+import { canIncreaseSteps, getActivityGoal, type PersonalMeans } from './targets';
 
 const MIN_SUGGESTIONS = 2;
 const MAX_SUGGESTIONS = 3;
@@ -83,7 +83,7 @@ function isSuitable(key: ActivityKey, input: SuggestionInput): boolean {
   if (key === 'back_on_your_feet') return input.isDeclining;
   const { steps, activeMinutes } = input.means;
   const canRaiseTarget = !input.isDeclining && input.hasReliableMeans;
-  if (key === 'daily_walk') return canRaiseTarget && steps !== null && steps < STEP_INCREASE_CEILING;
+  if (key === 'daily_walk') return canRaiseTarget && steps !== null && canIncreaseSteps(steps);
   if (key === 'brisk_movement') return canRaiseTarget && activeMinutes !== null;
   return true;
 }

@@ -6,7 +6,7 @@ import { roundToMultiple } from '../numbers';
 import { type ActivityKey, CATALOGUE } from './catalogue';
 
 const STEP_INCREASE = 500;
-export const STEP_INCREASE_CEILING = 7000;
+const STEP_INCREASE_CEILING = 7000;
 const RECOVERY_FACTOR = 1.1;
 const ACTIVE_MINUTES_INCREASE = 20;
 export const RECOMMENDED_WEEKLY_ACTIVE_MINUTES = 150;
@@ -25,6 +25,10 @@ export function getPersonalMeans({ metrics }: ReportFigures, lastWeekSteps: numb
     activeMinutes: metrics.activeMinutes.current.mean,
     lastWeekSteps,
   };
+}
+
+export function canIncreaseSteps(meanSteps: number): boolean {
+  return meanSteps + STEP_INCREASE <= STEP_INCREASE_CEILING;
 }
 
 export function getActivityGoal(key: ActivityKey, means: PersonalMeans): GoalTerms {

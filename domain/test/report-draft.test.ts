@@ -69,13 +69,16 @@ test('a summary of three days of data says so and quotes no mean', () => {
 });
 
 test.each([
-  [repeatValue(5000, 7), true],
+  [repeatValue(6500, 7), true],
   [repeatValue(5000, 6), false],
-  [repeatValue(7000, 7), false],
-])('a daily walk is suggested only from a week of data below 7,000 steps (%#)', (steps, expected) => {
-  const { recommendations } = buildDraft({ days: buildDays(steps) });
-  expect(recommendations.some(({ activityKey }) => activityKey === 'daily_walk')).toBe(expected);
-});
+  [repeatValue(6501, 7), false],
+])(
+  'a daily walk is suggested only from a week of data of at most 6,500 steps a day (%#)',
+  (steps, expected) => {
+    const { recommendations } = buildDraft({ days: buildDays(steps) });
+    expect(recommendations.some(({ activityKey }) => activityKey === 'daily_walk')).toBe(expected);
+  },
+);
 
 test.each([
   [null, true],

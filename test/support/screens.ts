@@ -112,6 +112,12 @@ export const SCREENS = {
     ['post-editor', 'community/write/experience', 'Photos and videos'],
     ['match', 'match', 'Distance in km'],
     ['match-results', 'match', 'km away', pressButtons('Search')],
+    [
+      'match-empty',
+      'match',
+      'Nobody found',
+      (page) => fillField(page, 'Distance in km', '1').then(() => pressButton(page, 'Search')),
+    ],
     ['listings', 'match/mine', 'No listings yet'],
     ['listing-editor', 'match/new', 'I offer help'],
     ['chats', 'chats', 'Rosa Bell'],

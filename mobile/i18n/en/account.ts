@@ -42,7 +42,7 @@ export const account = {
   },
   profile: {
     name: 'Your name',
-    birthYear: 'Year of birth',
+    birthYear: 'Year of birth (optional)',
     org: 'Organisation',
     phone: 'Phone number (optional)',
     phoneHint: 'So that your professional caregiver can ring you.',

@@ -10,7 +10,7 @@ export const formal = {
     reportDue: 'Report due',
     lastData: 'Data {{time}}',
     noData: 'No data yet',
-    stages: { healthy: 'No concerns', undiagnosed: 'Undiagnosed concern', diagnosed: 'Diagnosed MCI' },
+    stages: { healthy: 'No memory concerns', undiagnosed: 'Undiagnosed concern', diagnosed: 'Diagnosed MCI' },
     empty: {
       attention: 'No alerts or follow-ups to deal with',
       reportDue: 'No reports are due',

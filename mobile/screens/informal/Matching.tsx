@@ -92,6 +92,7 @@ export function Matching() {
 
 function SearchResults({ search, onChangeSearch }: { search: Search; onChangeSearch: () => void }) {
   const { t } = useTranslation();
+  const { openScreen } = useRouter();
   const query = matchingApi.useSearchListingsInfiniteQuery(search);
   return (
     <Page>
@@ -115,7 +116,14 @@ function SearchResults({ search, onChangeSearch }: { search: Search; onChangeSea
           />
         }
         emptyState={
-          <EmptyState icon="search" title={t('matching.noResults')} message={t('matching.noResultsHint')} />
+          <>
+            <EmptyState icon="search" title={t('matching.noResults')} message={t('matching.noResultsHint')} />
+            <Button
+              icon="add"
+              label={t('titles.ListingEditor')}
+              onPress={() => openScreen('ListingEditor')}
+            />
+          </>
         }
         renderItem={(match) => <MatchCard match={match} />}
       />
